@@ -17,9 +17,9 @@ test.each(['4/29', '04 / 29', '0429', '429', '04/2029', '042029', '04-29', '04.2
   (expiry) => expect(parseCard({ ...visa, expiry }, NOW).card).toEqual(parsed),
 );
 
-test('separators anywhere in a number change nothing', () => {
+test('separators anywhere in a number change nothing', async () => {
   const separators = fc.array(fc.constantFrom('', ' ', '-', '\u00a0', '–'), { minLength: 16, maxLength: 16 });
-  fc.assert(
+  await fc.assert(
     fc.property(separators, (between) => {
       const number = between.map((separator, at) => visa.number.charAt(at) + separator).join('');
       expect(parseCard({ ...visa, number }, NOW).card).toEqual(parsed);
@@ -28,9 +28,10 @@ test('separators anywhere in a number change nothing', () => {
   );
 });
 
-test('one mistyped digit is always caught', () => {
-  fc.assert(
-    fc.property(fc.nat(15), fc.integer({ min: 1, max: 9 }), (at, shift) => {
+// Another first digit can make it a UnionPay number, some of which have no check digit.
+test('a mistyped digit of a Visa number is always caught', async () => {
+  await fc.assert(
+    fc.property(fc.integer({ min: 1, max: 15 }), fc.integer({ min: 1, max: 9 }), (at, shift) => {
       const number = [...visa.number].map((digit, i) => (i === at ? (+digit + shift) % 10 : digit)).join('');
       expect(parseCard({ ...visa, number }, NOW).problems).toMatchObject({ number: 'invalid' });
     }),

@@ -130,10 +130,10 @@ describe('extras', () => {
     ['a stranger', [extra('bag', { passengerId: 'other' })], {}, 'invalid_request'],
   ])('%s', (_, choices, setting, code) => expect(refusal(choices, setting)).toBe(code));
 
-  test('bags count across purchases, however they are split', () => {
+  test('bags count across purchases, however they are split', async () => {
     const counts = fc.array(fc.integer({ min: 1, max: 3 }), { maxLength: 3 });
     const bags = (split: number[]) => split.map((quantity) => extra('bag', { quantity }));
-    fc.assert(
+    await fc.assert(
       fc.property(counts, counts, (before, more) => {
         const all = [...before, ...more, 1].reduce((sum, count) => sum + count);
         expect(refusal(bags([...more, 1]), { owned: bags(before) })).toBe(
