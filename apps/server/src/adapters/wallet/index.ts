@@ -1,0 +1,1 @@
+export type { UnsignedPass } from './sign-pass.worker.ts';
