@@ -15,7 +15,7 @@ function rankOf(airport: Airport, typed: string, query: string): number {
     city.startsWith(query),
     airport.code.startsWith(typed),
     query.split(' ').every((part) => words.some((word) => word.startsWith(part))),
-    query.length > 2 && words.join('').includes(query.replaceAll(' ', '')),
+    words.join('').startsWith(query.replaceAll(' ', '')),
   ].indexOf(true);
 }
 
