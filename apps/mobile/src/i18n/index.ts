@@ -1,0 +1,3 @@
+export { defineStrings } from './define-strings';
+export { deviceLanguage, language, useLanguage } from './language';
+export { onDeviceClock, useFormat } from './use-format';

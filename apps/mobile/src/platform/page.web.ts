@@ -1,0 +1,20 @@
+import type { Page } from './page';
+
+const appName = document.title;
+
+// A live region must be in the page before its text changes.
+const liveRegion = document.body.appendChild(document.createElement('div'));
+liveRegion.ariaLive = 'polite';
+liveRegion.style.cssText = 'position:fixed;top:0;width:1px;height:1px;overflow:hidden;clip-path:inset(50%)';
+
+export const page: Page = {
+  setTitle(title) {
+    document.title = `${title} · ${appName}`;
+  },
+  setLanguage(language) {
+    document.documentElement.lang = language;
+  },
+  announce(message) {
+    liveRegion.textContent = message;
+  },
+};
