@@ -70,9 +70,9 @@ test('a chosen lap is kept, and the other infant goes to the adult who is free',
   ]);
 });
 
-test('any party whose numbers are allowed is valid once it has been given laps', () => {
+test('any party whose numbers are allowed is valid once it has been given laps', async () => {
   const daysOld = fc.oneof(fc.nat(800), fc.nat(30_000));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(fc.tuple(daysOld, fc.option(fc.nat(8))), { maxLength: 9 }), (people) => {
       const party = people.map(([days, lap], id) =>
         member(String(id), addDays(dates[0], -days), lap === null ? null : String(lap)),

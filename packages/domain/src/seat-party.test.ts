@@ -174,7 +174,7 @@ function freeCodes(map: SeatMap): string[] {
   return seats.flatMap((seat) => (seat?.status === 'free' ? seat.code : []));
 }
 
-test('seating is always safe, and leaves no more children apart than the best of all assignments', () => {
+test('seating is always safe, and leaves no more children apart than the best of all assignments', async () => {
   const block = fc.string({ unit: fc.constantFrom(...'...$$xxi#_'), minLength: 2, maxLength: 4 });
   const row = fc
     .tuple(fc.constantFrom('', '', '', '!'), block, block)
@@ -186,7 +186,7 @@ test('seating is always safe, and leaves no more children apart than the best of
     .tuple(fc.constantFrom(...'alc'), fc.array(fc.constantFrom(...'altccc'), { minLength: 1, maxLength: 4 }))
     .map(([first, rest]) => first + rest.sort().join(''));
 
-  fc.assert(
+  await fc.assert(
     fc.property(cabins, parties, fc.nat(20), fc.boolean(), (rows, letters, pick, moved) => {
       const map = cabin(...rows);
       const travellers = party(letters);

@@ -53,8 +53,8 @@ test.each([
   expect(parseTypedDate(typed)).toEqual({ date: null, problem });
 });
 
-test('every way in which the app writes a date reads back as that date', () => {
-  fc.assert(
+test('every way in which the app writes a date reads back as that date', async () => {
+  await fc.assert(
     fc.property(fc.nat(55_000), (days) => {
       const date = addDays('1900-01-01', days);
       const spellings = [
@@ -69,8 +69,8 @@ test('every way in which the app writes a date reads back as that date', () => {
   );
 });
 
-test('any text gives a real date or a reason', () => {
-  fc.assert(
+test('any text gives a real date or a reason', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: fc.constantFrom(...'0112029./- ', 'mai', '20', 'é') }), (typed) => {
       const { date, problem } = parseTypedDate(typed);
       expect(date === null ? problem !== null : isCalendarDate(date)).toBe(true);
