@@ -104,6 +104,12 @@ export const booking = z.object({
   id,
   bookingRef: bookingRef.describe('May be reused once the booking has been flown.'),
   version: z.int().min(1).describe("Higher with every change, apart from news of the booking's flights."),
+  unaskedVersion: z
+    .int()
+    .min(0)
+    .describe(
+      'The version of the last change that the airline made unasked, or 0. Travellers are alerted to these alone.',
+    ),
   status: z.enum(['confirmed', 'changed', 'cancelled']),
   currency,
   contact: contact.nullable(),
