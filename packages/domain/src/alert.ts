@@ -1,4 +1,4 @@
-import { instantOf, localClock, HOUR, type AirportTime, type Instant } from './time.ts';
+import { DAY, HOUR, instantOf, localClock, type AirportTime, type Instant } from './time.ts';
 
 /** In the order of the settings screen. */
 export const ALERT_TYPES = [
@@ -40,10 +40,12 @@ const ON_THE_WAY = 4 * HOUR;
 
 /** `now` is on the clock of the airport that the traveller leaves from, the best guess at where they sleep. */
 export function urgencyOf(type: AlertType, now: AirportTime, departure: Instant | null): Urgency {
+  const timeLeft = (departure ?? Infinity) - instantOf(now);
   if (ALWAYS_URGENT.includes(type)) return 'urgent';
-  if (departure !== null && departure - instantOf(now) < ON_THE_WAY && type !== 'checkin_open') {
-    return type === 'gate_change' || type === 'rebooked' || type === 'schedule_change' ? 'urgent' : 'normal';
-  }
+  // New flights or times can mean an earlier start than the alarm clock is set for.
+  if ((type === 'rebooked' || type === 'schedule_change') && timeLeft < DAY) return 'urgent';
+  if (type === 'gate_change' && timeLeft < ON_THE_WAY) return 'urgent';
+  if (type === 'delay' && timeLeft < ON_THE_WAY) return 'normal';
   const clock = localClock(now);
   return clock >= NIGHT.from || clock < NIGHT.until ? 'silent' : 'normal';
 }
