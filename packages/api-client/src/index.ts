@@ -1,1 +1,1 @@
-export {};
+export type { components, paths } from './generated/api.ts';

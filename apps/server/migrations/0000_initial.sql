@@ -1,0 +1,93 @@
+CREATE TABLE "airline_capabilities" (
+	"airline_url" text PRIMARY KEY NOT NULL,
+	"capabilities" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "booking_records" (
+	"booking_id" text PRIMARY KEY NOT NULL,
+	"secret" text NOT NULL,
+	"booking" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "booking_views" (
+	"booking_id" text NOT NULL,
+	"verified" boolean NOT NULL,
+	"json" text NOT NULL,
+	CONSTRAINT "booking_views_booking_id_verified_pk" PRIMARY KEY("booking_id","verified")
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" text PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"status" text NOT NULL,
+	"contact_email" text,
+	"departs_at" timestamptz NOT NULL,
+	"completes_at" timestamptz NOT NULL,
+	"updated_at" timestamptz NOT NULL,
+	"view_key" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "segments" (
+	"id" text NOT NULL,
+	"booking_id" text NOT NULL,
+	"flight_id" text NOT NULL,
+	"held" boolean NOT NULL,
+	CONSTRAINT "segments_booking_id_id_pk" PRIMARY KEY("booking_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "flights" (
+	"id" text PRIMARY KEY NOT NULL,
+	"flight_number" text NOT NULL,
+	"date" date NOT NULL,
+	"origin" text NOT NULL,
+	"destination" text NOT NULL,
+	"sched_dep" timestamptz NOT NULL,
+	"expected_arrival" timestamptz NOT NULL,
+	"record" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trips" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"booking_id" text NOT NULL,
+	"source" text NOT NULL,
+	"proven" boolean NOT NULL,
+	"auto_check_in" boolean DEFAULT false NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	CONSTRAINT "trips_user_booking" UNIQUE("user_id","booking_id")
+);
+--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+ALTER TABLE "booking_records" ADD CONSTRAINT "booking_records_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "booking_views" ADD CONSTRAINT "booking_views_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "segments" ADD CONSTRAINT "segments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "segments" ADD CONSTRAINT "segments_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+CREATE INDEX "bookings_completes_at_index" ON "bookings" USING btree ("completes_at");
+--> statement-breakpoint
+CREATE INDEX "segments_flight_id_index" ON "segments" USING btree ("flight_id");
+--> statement-breakpoint
+CREATE INDEX "flights_date_flight_number_index" ON "flights" USING btree ("date","flight_number");
+--> statement-breakpoint
+CREATE INDEX "flights_sched_dep_index" ON "flights" USING btree ("sched_dep");
+--> statement-breakpoint
+CREATE INDEX "flights_expected_arrival_index" ON "flights" USING btree ("expected_arrival");
+--> statement-breakpoint
+CREATE INDEX "trips_booking_id_index" ON "trips" USING btree ("booking_id");

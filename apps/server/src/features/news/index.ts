@@ -1,0 +1,3 @@
+import type { Feature } from '../../infra/context.ts';
+
+export const newsFeature: Feature = () => undefined;
