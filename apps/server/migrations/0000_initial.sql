@@ -3,8 +3,49 @@ CREATE TABLE "airline_capabilities" (
 	"capabilities" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "email_secrets" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"generation" integer NOT NULL,
+	"spent_at" timestamptz
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"generation" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	"refreshed_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "signing_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"secret" text NOT NULL,
+	"valid_until" timestamptz
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"email_verified_at" timestamptz,
+	"password_hash" text NOT NULL,
+	"first_name" text NOT NULL,
+	"last_name" text NOT NULL,
+	"phone" text,
+	"language" text DEFAULT 'en' NOT NULL,
+	"push_enabled" boolean DEFAULT true NOT NULL,
+	"demo" boolean DEFAULT false NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
 CREATE TABLE "booking_records" (
@@ -40,6 +81,14 @@ CREATE TABLE "segments" (
 	CONSTRAINT "segments_booking_id_id_pk" PRIMARY KEY("booking_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "feedback" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"category" text,
+	"text" text NOT NULL,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "flights" (
 	"id" text PRIMARY KEY NOT NULL,
 	"flight_number" text NOT NULL,
@@ -49,6 +98,16 @@ CREATE TABLE "flights" (
 	"sched_dep" timestamptz NOT NULL,
 	"expected_arrival" timestamptz NOT NULL,
 	"record" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_passengers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text,
+	"first_name" text NOT NULL,
+	"last_name" text NOT NULL,
+	"date_of_birth" date NOT NULL,
+	CONSTRAINT "saved_passengers_person" UNIQUE("user_id","first_name","last_name","date_of_birth")
 );
 --> statement-breakpoint
 CREATE TABLE "trips" (
@@ -68,6 +127,12 @@ CREATE TABLE "throttles" (
 	"expire" bigint
 );
 --> statement-breakpoint
+ALTER TABLE "email_secrets" ADD CONSTRAINT "email_secrets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
 ALTER TABLE "booking_records" ADD CONSTRAINT "booking_records_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "booking_views" ADD CONSTRAINT "booking_views_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;
@@ -76,13 +141,33 @@ ALTER TABLE "segments" ADD CONSTRAINT "segments_booking_id_bookings_id_fk" FOREI
 --> statement-breakpoint
 ALTER TABLE "segments" ADD CONSTRAINT "segments_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE no action ON UPDATE no action;
 --> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "saved_passengers" ADD CONSTRAINT "saved_passengers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;
 --> statement-breakpoint
+CREATE INDEX "email_secrets_user_id_index" ON "email_secrets" USING btree ("user_id");
+--> statement-breakpoint
+CREATE INDEX "email_secrets_expires_at_index" ON "email_secrets" USING btree ("expires_at");
+--> statement-breakpoint
+CREATE INDEX "refresh_tokens_session_id_generation_index" ON "refresh_tokens" USING btree ("session_id","generation");
+--> statement-breakpoint
+CREATE INDEX "refresh_tokens_spent_at_index" ON "refresh_tokens" USING btree ("spent_at");
+--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+--> statement-breakpoint
+CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");
+--> statement-breakpoint
+CREATE INDEX "users_demo_index" ON "users" USING btree ("demo") WHERE "users"."demo";
+--> statement-breakpoint
 CREATE INDEX "bookings_completes_at_index" ON "bookings" USING btree ("completes_at");
 --> statement-breakpoint
 CREATE INDEX "segments_flight_id_index" ON "segments" USING btree ("flight_id");
+--> statement-breakpoint
+CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");
 --> statement-breakpoint
 CREATE INDEX "flights_date_flight_number_index" ON "flights" USING btree ("date","flight_number");
 --> statement-breakpoint

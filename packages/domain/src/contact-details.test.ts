@@ -35,8 +35,8 @@ test.each([
   expect(emailError(typed)).toBe('email_invalid');
 });
 
-test('any well-formed e-mail address is accepted, in any case', () => {
-  fc.assert(
+test('any well-formed e-mail address is accepted, in any case', async () => {
+  await fc.assert(
     fc.property(fc.emailAddress(), (email) => {
       fc.pre(email.length <= 254);
       expect(emailError(email.toUpperCase())).toBeNull();
@@ -76,8 +76,8 @@ test.each([
   expect(nameError(typed)).toBe(error);
 });
 
-test('tidying a name or an address twice changes nothing more', () => {
-  fc.assert(
+test('tidying a name or an address twice changes nothing more', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (typed) => {
       expect(tidyName(tidyName(typed))).toBe(tidyName(typed));
       if (!emailError(typed)) expect(tidyEmail(tidyEmail(typed))).toBe(tidyEmail(typed));
