@@ -1299,6 +1299,216 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/offers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Offers for one direction that have room for the party: one for each itinerary and fare. */
+        get: {
+            parameters: {
+                query: {
+                    origin: string;
+                    destination: string;
+                    date: string;
+                    adults?: number;
+                    children?: number;
+                    infants?: number;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            offers: components["schemas"]["Offer"][];
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/lowest-fares": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** An adult's lowest fare on each of a run of days. */
+        get: {
+            parameters: {
+                query: {
+                    origin: string;
+                    destination: string;
+                    from: string;
+                    days?: number;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            fares: {
+                                /** Format: date */
+                                date: string;
+                                /** @description For one adult. Null when nothing is on sale. */
+                                amountMinor: number | null;
+                            }[];
+                            currency: string;
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/offers/{offerId}/services": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Seats, bags and fast track for each of an offer's flights. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    offerId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            services: components["schemas"]["FlightServices"][];
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/trips/{id}/services": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Seats, bags and fast track for each of a trip's flights. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            services: components["schemas"]["FlightServices"][];
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/livez": {
         parameters: {
             query?: never;
@@ -1837,6 +2047,69 @@ export interface components {
                 submittedAt: string;
             }[];
         };
+        OfferInput: {
+            id: string;
+            slices: {
+                fare: {
+                    code: string;
+                    name: string;
+                    cabin: string;
+                    checkedBags: number;
+                    cabinBags: number;
+                    seatIncluded: boolean;
+                    fastTrackIncluded: boolean;
+                    /** @description Per paying passenger. Null where changes are not allowed. */
+                    changeFeeMinor: number | null;
+                    /** @description Per paying passenger. Null where there is no refund. */
+                    refundFeeMinor: number | null;
+                };
+                flights: components["schemas"]["FlightInput"][];
+            }[];
+            /** @description For one passenger of each type, taxes included. */
+            prices: {
+                /** @description Whole minor units of the airline's currency. */
+                adult: number;
+                /** @description Whole minor units of the airline's currency. */
+                child: number;
+                /** @description Whole minor units of the airline's currency. */
+                infant: number;
+            };
+            currency: string;
+            seatsLeft: number | null;
+            expiresAt: string | null;
+        };
+        FlightServicesInput: {
+            /** @description Flight number, origin and scheduled date at the origin: XY2-OSL-2027-03-28. */
+            flightId: string;
+            seatMap: {
+                aircraft: string;
+                cabins: {
+                    name: string;
+                    deck: number;
+                    rows: {
+                        number: number;
+                        exit: boolean;
+                        overWing: boolean;
+                        /** @description Runs of seats between aisles. Null is a gap. */
+                        blocks: ({
+                            code: string;
+                            /**
+                             * @description Held seats, and the booking's own, are taken.
+                             * @enum {string}
+                             */
+                            status: "free" | "taken" | "blocked";
+                            extraLegroom: boolean;
+                            /** @description Whole minor units of the airline's currency. */
+                            priceMinor: number;
+                            /** @description Another booking's infant is on a lap here. */
+                            lapInfant: boolean;
+                        } | null)[][];
+                    }[];
+                }[];
+            } | null;
+            bagPriceMinor: number | null;
+            fastTrackPriceMinor: number | null;
+        };
         /** @description An RFC 9457 problem document. */
         Problem: {
             title: string;
@@ -2227,6 +2500,69 @@ export interface components {
                 /** Format: date-time */
                 submittedAt: string;
             }[];
+        };
+        Offer: {
+            id: string;
+            slices: {
+                fare: {
+                    code: string;
+                    name: string;
+                    cabin: string;
+                    checkedBags: number;
+                    cabinBags: number;
+                    seatIncluded: boolean;
+                    fastTrackIncluded: boolean;
+                    /** @description Per paying passenger. Null where changes are not allowed. */
+                    changeFeeMinor: number | null;
+                    /** @description Per paying passenger. Null where there is no refund. */
+                    refundFeeMinor: number | null;
+                };
+                flights: components["schemas"]["Flight"][];
+            }[];
+            /** @description For one passenger of each type, taxes included. */
+            prices: {
+                /** @description Whole minor units of the airline's currency. */
+                adult: number;
+                /** @description Whole minor units of the airline's currency. */
+                child: number;
+                /** @description Whole minor units of the airline's currency. */
+                infant: number;
+            };
+            currency: string;
+            seatsLeft: number | null;
+            expiresAt: string | null;
+        };
+        FlightServices: {
+            /** @description Flight number, origin and scheduled date at the origin: XY2-OSL-2027-03-28. */
+            flightId: string;
+            seatMap: {
+                aircraft: string;
+                cabins: {
+                    name: string;
+                    deck: number;
+                    rows: {
+                        number: number;
+                        exit: boolean;
+                        overWing: boolean;
+                        /** @description Runs of seats between aisles. Null is a gap. */
+                        blocks: ({
+                            code: string;
+                            /**
+                             * @description Held seats, and the booking's own, are taken.
+                             * @enum {string}
+                             */
+                            status: "free" | "taken" | "blocked";
+                            extraLegroom: boolean;
+                            /** @description Whole minor units of the airline's currency. */
+                            priceMinor: number;
+                            /** @description Another booking's infant is on a lap here. */
+                            lapInfant: boolean;
+                        } | null)[][];
+                    }[];
+                }[];
+            } | null;
+            bagPriceMinor: number | null;
+            fastTrackPriceMinor: number | null;
         };
     };
     responses: never;
