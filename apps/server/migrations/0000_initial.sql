@@ -81,6 +81,36 @@ CREATE TABLE "segments" (
 	CONSTRAINT "segments_booking_id_id_pk" PRIMARY KEY("booking_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "auto_check_ins" (
+	"trip_id" uuid NOT NULL,
+	"segment_id" text NOT NULL,
+	"state" text NOT NULL,
+	"queued_at" timestamptz NOT NULL,
+	CONSTRAINT "auto_check_ins_trip_id_segment_id_pk" PRIMARY KEY("trip_id","segment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "announcements" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "announcements_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"flight_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"time" text NOT NULL,
+	"cause" text NOT NULL,
+	"announced_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "disruption_mails" (
+	"booking_id" text NOT NULL,
+	"topic" text NOT NULL,
+	CONSTRAINT "disruption_mails_booking_id_topic_pk" PRIMARY KEY("booking_id","topic")
+);
+--> statement-breakpoint
+CREATE TABLE "trip_codes" (
+	"trip_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "feedback" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid,
@@ -141,6 +171,14 @@ ALTER TABLE "segments" ADD CONSTRAINT "segments_booking_id_bookings_id_fk" FOREI
 --> statement-breakpoint
 ALTER TABLE "segments" ADD CONSTRAINT "segments_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE no action ON UPDATE no action;
 --> statement-breakpoint
+ALTER TABLE "auto_check_ins" ADD CONSTRAINT "auto_check_ins_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "disruption_mails" ADD CONSTRAINT "disruption_mails_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "trip_codes" ADD CONSTRAINT "trip_codes_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "saved_passengers" ADD CONSTRAINT "saved_passengers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
@@ -166,6 +204,8 @@ CREATE INDEX "users_demo_index" ON "users" USING btree ("demo") WHERE "users"."d
 CREATE INDEX "bookings_completes_at_index" ON "bookings" USING btree ("completes_at");
 --> statement-breakpoint
 CREATE INDEX "segments_flight_id_index" ON "segments" USING btree ("flight_id");
+--> statement-breakpoint
+CREATE INDEX "announcements_flight_id_index" ON "announcements" USING btree ("flight_id");
 --> statement-breakpoint
 CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");
 --> statement-breakpoint

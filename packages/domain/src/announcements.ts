@@ -23,8 +23,8 @@ export interface Announcement {
 }
 
 export interface RecordedAnnouncement extends Announcement {
+  sliceId: string;
   flightNumber: string;
-  origin: string;
   /** On the clock of the airport of departure. */
   announcedAt: AirportTime;
 }

@@ -43,3 +43,9 @@ export function segmentForCheckIn(trip: Itinerary, now: Instant): Segment | unde
     ahead.find((segment) => checkInStateOf(trip, segment, now) === 'open') ?? ahead[0] ?? trip.segments.at(-1)
   );
 }
+
+/** The children whom the cabin could not seat beside an adult on one of these flights. */
+export function childrenSeatedApart(trip: Itinerary, segments: readonly Segment[]): Passenger[] {
+  const apart = trip.seatedApart.filter(({ segmentId }) => segments.some(({ id }) => id === segmentId));
+  return trip.passengers.filter(({ id }) => apart.some(({ passengerId }) => passengerId === id));
+}

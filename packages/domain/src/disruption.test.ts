@@ -64,11 +64,11 @@ test('a change costs a fee for each seat and any rise in fare', () => {
   expect(changeCostMinor({ ...slice, fare: { changeFeeMinor: null, refundFeeMinor: 0 } }, 2500)).toBeNull();
 });
 
-test('a refund by choice is what was paid less a fee for each seat, and never below nothing', () => {
+test('a refund by choice is what was paid less a fee for each seat, and never below nothing', async () => {
   const refund = (refundFeeMinor: number | null, paidMinor: number) =>
     refundByChoiceMinor({ fare: { changeFeeMinor: 0, refundFeeMinor }, party, paidMinor });
   expect([refund(300, 2000), refund(0, 2000), refund(null, 2000)]).toEqual([1400, 2000, 0]);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.nat(), fc.nat(), (fee, paid) => refund(fee, paid) >= 0 && refund(fee, paid) <= paid),
   );
 });

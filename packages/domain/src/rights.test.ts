@@ -154,10 +154,10 @@ describe('a delay', () => {
     expect(outcome(tripOf([next], { formerSegments: [movedWith(14 * DAY - 1)] }))).toBe('EUR 250');
   });
 
-  test('a longer delay never pays less', () => {
+  test('a longer delay never pays less', async () => {
     const amount = (km: number, minutes: number) =>
       rights(tripOf([delayed(flightOf(km, 'NO', 'MA'), minutes)]))?.compensation?.amountMinor ?? 0;
-    fc.assert(
+    await fc.assert(
       fc.property(fc.integer({ min: 50, max: 12_000 }), fc.nat(600), fc.nat(600), (km, minutes, more) => {
         expect(amount(km, minutes + more)).toBeGreaterThanOrEqual(amount(km, minutes));
       }),

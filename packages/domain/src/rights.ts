@@ -1,11 +1,12 @@
 import { distanceKm } from './airport.ts';
+import { payingPassengers } from './fare-rules.ts';
 import { departureDelayMinutes, expectedArrival, expectedDeparture, hasLeft } from './flight.ts';
 import type { Money } from './money.ts';
 import { compensationFor, type Compensation, type NoCompensation } from './rights-compensation.ts';
 import { journeyOf, type Journey } from './rights-journey.ts';
 import { bandFor, lawFor, type Law } from './rights-laws.ts';
 import { atSameAirport, instantOf, MINUTE, type AirportTime, type Instant } from './time.ts';
-import type { Claim, Itinerary, Segment } from './trip.ts';
+import type { Claim, Itinerary, Passenger, Segment } from './trip.ts';
 
 /** Something that becomes due once the party has waited until `from`. */
 export interface Entitlement {
@@ -107,4 +108,20 @@ export function canClaim(rights: SliceRights, now: Instant): boolean {
 export function latestClaim(trip: Pick<Itinerary, 'claims'>, sliceId: string): Claim | undefined {
   const claims = trip.claims.filter((claim) => claim.sliceId === sliceId);
   return claims.find((claim) => claim.status !== 'rejected') ?? claims.at(-1);
+}
+
+/** Who a claim is for, and what it comes to for them all. */
+export function claimOf(
+  trip: Itinerary,
+  { sliceId, compensation }: SliceRights,
+): (Money & { passengers: Passenger[] }) | null {
+  const journey = journeyOf(trip, sliceId);
+  if (!journey || !compensation) return null;
+  const paying = payingPassengers(journey.first.travellers).map(({ passengerId }) => passengerId);
+  const passengers = trip.passengers.filter(({ id }) => paying.includes(id));
+  return {
+    passengers,
+    amountMinor: compensation.amountMinor * passengers.length,
+    currency: compensation.currency,
+  };
 }

@@ -26,8 +26,8 @@ function warnings(changes: Partial<DocumentDetails>, flights = returnTrip('LHR',
   return documentWarnings({ ...british, ...changes }, flights).map(({ kind, date }) => `${kind} ${date}`);
 }
 
-test('a number is read however it is typed, and never half read', () => {
-  fc.assert(
+test('a number is read however it is typed, and never half read', async () => {
+  await fc.assert(
     fc.property(fc.stringMatching(/^[A-Z0-9]{5,20}$/), fc.constantFrom(' ', '-', ''), (number, gap) => {
       expect(parseDocumentNumber(` ${[...number.toLowerCase()].join(gap)} `)).toBe(number);
     }),

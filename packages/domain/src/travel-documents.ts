@@ -1,6 +1,6 @@
 import type { DocumentRule } from './policy.ts';
 import { FREE_MOVEMENT_COUNTRIES, isInSchengen } from './territories.ts';
-import { localDate, utcTime, type CalendarDate } from './time.ts';
+import { DAY, instantOf, localDate, utcTime, type CalendarDate, type Instant } from './time.ts';
 import type { Passenger, Segment, TravelDocumentKind } from './trip.ts';
 
 /** What the rules read of a passport or identity card. The number is never needed. */
@@ -20,6 +20,11 @@ export type DocumentFlight = Pick<
 export function parseDocumentNumber(typed: string): string | null {
   const number = typed.toUpperCase().replace(/[\s.-]/g, '');
   return /^[A-Z\d]{5,20}$/.test(number) ? number : null;
+}
+
+/** A day's grace lets in a passport issued today in a zone that is ahead. */
+export function issueDateIsPossible(issuedOn: CalendarDate, expiry: CalendarDate, now: Instant): boolean {
+  return issuedOn < expiry && instantOf(issuedOn) <= now + DAY;
 }
 
 /** Null when none has been given, and when the trip is not verified and so hides the details. */

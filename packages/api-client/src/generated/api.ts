@@ -1509,6 +1509,693 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/trips/{id}/check-in": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Checks passengers in for a segment and its connections, each with the infant on their lap.
+         * @description Safe to repeat. A document given earlier need not be given again. Refused with `check_in_not_open`, `check_in_closed`, `check_in_with_partner`, `flight_cancelled`, `dangerous_goods_not_accepted`, `infant_needs_adult`, `travel_document_required`, `passport_required` or `travel_document_expired`.
+         */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @description Opaque, safe in a URL, and never reused. */
+                        segmentId: string;
+                        dangerousGoodsAccepted: boolean;
+                        passengers: {
+                            /**
+                             * @description A passport unless given.
+                             * @enum {string}
+                             */
+                            documentKind?: "passport" | "identity_card";
+                            /** @description It goes to the airline and is not kept. */
+                            passportNumber?: string | null;
+                            passportExpiry?: string | null;
+                            passportIssuedOn?: string | null;
+                            /** @description ISO 3166-1 alpha-2. */
+                            nationality?: string | null;
+                            /** @description Opaque, safe in a URL, and never reused. */
+                            id: string;
+                        }[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Trip"];
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/trips/{id}/passengers/{passengerId}/travel-document": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Gives the airline a passenger's passport or identity card. */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                    /** @description Opaque, safe in a URL, and never reused. */
+                    passengerId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /**
+                         * @description A passport unless given.
+                         * @enum {string}
+                         */
+                        documentKind?: "passport" | "identity_card";
+                        /** @description It goes to the airline and is not kept. */
+                        passportNumber?: string | null;
+                        passportExpiry?: string | null;
+                        passportIssuedOn?: string | null;
+                        /** @description ISO 3166-1 alpha-2. */
+                        nationality?: string | null;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Trip"];
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/trips/{id}/passengers/{passengerId}/assistance": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Replaces the assistance that a passenger has asked for. The trip must be verified. */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                    /** @description Opaque, safe in a URL, and never reused. */
+                    passengerId: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        assistance: ("wheelchair" | "sight" | "hearing")[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Trip"];
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/trips/{id}/auto-check-in": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Turns automatic check-in on or off. Turning it on accepts the dangerous-goods notice. */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        enabled: boolean;
+                        dangerousGoodsAccepted?: boolean;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Trip"];
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/countries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The nationalities that a travel document can have, in order of name. */
+        get: {
+            parameters: {
+                query?: {
+                    language?: "en" | "nb";
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            countries: {
+                                code: string;
+                                name: string;
+                            }[];
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/trips/{id}/alternatives": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Other flights for a slice, with room for the whole party: on one date, or the next ones.
+         * @description Take one with an order of kind `change`. After a disruption it costs nothing.
+         */
+        get: {
+            parameters: {
+                query: {
+                    /** @description Opaque, safe in a URL, and never reused. */
+                    sliceId: string;
+                    date?: string;
+                };
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            alternatives: components["schemas"]["Alternative"][];
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/trips/{id}/cancellation-quote": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** What would come back for giving up the flights that have not left, from one slice onward. */
+        get: {
+            parameters: {
+                query: {
+                    /** @description Opaque, safe in a URL, and never reused. */
+                    fromSliceId: string;
+                };
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @description The flights that would be given up. */
+                            segmentIds: string[];
+                            /** @enum {string} */
+                            reason: "disruption" | "choice";
+                            /** @description Fares and extras paid for those flights. */
+                            paidMinor: number;
+                            /** @description Whole minor units of the airline's currency. */
+                            refundMinor: number;
+                            currency: string;
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/trips/{id}/cancellation": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Gives those flights up, and refunds the original payment.
+         * @description Safe to repeat. Refused with `quote_changed` if the refund is no longer `refundMinor`.
+         */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @description Opaque, safe in a URL, and never reused. */
+                        fromSliceId: string;
+                        /** @description Whole minor units of the airline's currency. */
+                        refundMinor: number;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Trip"];
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/trips/{id}/rights": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** What EU261 or UK261 gives, and the record that it rests on. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Rights"];
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/trips/{id}/claims": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Files a claim for the whole party with the airline, filled in from the record.
+         * @description Safe to repeat. Refused with `nothing_to_claim` or `claim_too_early`.
+         */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @description Opaque, safe in a URL, and never reused. */
+                        sliceId: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Trip"];
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/trips/{id}/verification-code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Mails a code to the booking's contact.
+         * @description Refused with `no_contact` or `too_many_attempts`.
+         */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @description The address, masked. */
+                            sentTo: string;
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/trips/{id}/verification": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Verifies the trip with that code, so that it can be changed, cancelled and claimed for.
+         * @description Refused with `code_wrong` or `code_expired`.
+         */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        code: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Trip"];
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/livez": {
         parameters: {
             query?: never;
@@ -1796,30 +2483,6 @@ export interface components {
                 url: string;
             } | null;
         };
-        ProfileInput: {
-            id: string;
-            email: string;
-            emailVerified: boolean;
-            firstName: string;
-            lastName: string;
-            phone: string | null;
-            /** @enum {string} */
-            language: "en" | "nb";
-            pushEnabled: boolean;
-            createdAt: string;
-        };
-        SavedPassengerInput: {
-            id: string;
-            title: ("mr" | "ms" | "mrs" | "miss" | "mx" | "dr") | null;
-            firstName: string;
-            lastName: string;
-            dateOfBirth: string;
-            /**
-             * @description As of today.
-             * @enum {string}
-             */
-            type: "adult" | "child" | "infant";
-        };
         SegmentInput: {
             flightId: string;
             flightNumber: string;
@@ -2047,6 +2710,100 @@ export interface components {
                 submittedAt: string;
             }[];
         };
+        AlternativeInput: {
+            id: string;
+            /** @description Opaque, safe in a URL, and never reused. */
+            sliceId: string;
+            flights: components["schemas"]["FlightInput"][];
+            /** @enum {string} */
+            reason: "disruption" | "choice";
+            /** @description For the whole party: fees and the difference in fare. 0 after a disruption. */
+            costMinor: number;
+            currency: string;
+        };
+        RightsInput: {
+            /** @description What may be owed to each paying passenger: the most of any slice. */
+            compensation: {
+                amountMinor: number;
+                currency: string;
+            } | null;
+            /** @description Those that EU261 or UK261 covers. */
+            slices: {
+                sliceId: string;
+                /** @enum {string} */
+                law: "EU261" | "UK261";
+                origin: string;
+                destination: string;
+                distanceKm: number;
+                /** @description At the final destination. An estimate until the flight has landed. */
+                arrivalDelayMinutes: number | null;
+                waiting: boolean;
+                meals: {
+                    /** @description Null after a cancellation, when it is due at once. */
+                    from: string | null;
+                    /** @description Whether the wait that has been announced reaches that far. */
+                    due: boolean;
+                };
+                refund: {
+                    /** @description Null after a cancellation, when it is due at once. */
+                    from: string | null;
+                    /** @description Whether the wait that has been announced reaches that far. */
+                    due: boolean;
+                };
+                compensation: {
+                    amountMinor: number;
+                    currency: string;
+                    /** @enum {string} */
+                    ground: "cancellation" | "delay";
+                    /** @description False while it only may be owed. */
+                    certain: boolean;
+                    halved: boolean;
+                } | null;
+                noCompensation: ("delay_too_short" | "extraordinary" | "ample_notice" | "close_replacement" | "not_travelled") | null;
+                fullCompensation: {
+                    amountMinor: number;
+                    currency: string;
+                };
+                claimableFrom: string | null;
+            }[];
+            /** @description What was announced and when, oldest first. */
+            record: {
+                sliceId: string;
+                flightNumber: string;
+                /** @enum {string} */
+                kind: "retimed" | "estimate" | "cancelled" | "reinstated" | "diverted" | "departed" | "landed" | "cause";
+                /** @description The departure or arrival that was announced. */
+                time: string;
+                /** @enum {string} */
+                cause: "unknown" | "airline" | "extraordinary";
+                /** @description With the airport's own offset: 2027-03-28T10:00:00+02:00. */
+                announcedAt: string;
+            }[];
+        };
+        ProfileInput: {
+            id: string;
+            email: string;
+            emailVerified: boolean;
+            firstName: string;
+            lastName: string;
+            phone: string | null;
+            /** @enum {string} */
+            language: "en" | "nb";
+            pushEnabled: boolean;
+            createdAt: string;
+        };
+        SavedPassengerInput: {
+            id: string;
+            title: ("mr" | "ms" | "mrs" | "miss" | "mx" | "dr") | null;
+            firstName: string;
+            lastName: string;
+            dateOfBirth: string;
+            /**
+             * @description As of today.
+             * @enum {string}
+             */
+            type: "adult" | "child" | "infant";
+        };
         OfferInput: {
             id: string;
             slices: {
@@ -2249,30 +3006,6 @@ export interface components {
                 text: string;
                 url: string;
             } | null;
-        };
-        Profile: {
-            id: string;
-            email: string;
-            emailVerified: boolean;
-            firstName: string;
-            lastName: string;
-            phone: string | null;
-            /** @enum {string} */
-            language: "en" | "nb";
-            pushEnabled: boolean;
-            createdAt: string;
-        };
-        SavedPassenger: {
-            id: string;
-            title: ("mr" | "ms" | "mrs" | "miss" | "mx" | "dr") | null;
-            firstName: string;
-            lastName: string;
-            dateOfBirth: string;
-            /**
-             * @description As of today.
-             * @enum {string}
-             */
-            type: "adult" | "child" | "infant";
         };
         Segment: {
             flightId: string;
@@ -2500,6 +3233,100 @@ export interface components {
                 /** Format: date-time */
                 submittedAt: string;
             }[];
+        };
+        Alternative: {
+            id: string;
+            /** @description Opaque, safe in a URL, and never reused. */
+            sliceId: string;
+            flights: components["schemas"]["Flight"][];
+            /** @enum {string} */
+            reason: "disruption" | "choice";
+            /** @description For the whole party: fees and the difference in fare. 0 after a disruption. */
+            costMinor: number;
+            currency: string;
+        };
+        Rights: {
+            /** @description What may be owed to each paying passenger: the most of any slice. */
+            compensation: {
+                amountMinor: number;
+                currency: string;
+            } | null;
+            /** @description Those that EU261 or UK261 covers. */
+            slices: {
+                sliceId: string;
+                /** @enum {string} */
+                law: "EU261" | "UK261";
+                origin: string;
+                destination: string;
+                distanceKm: number;
+                /** @description At the final destination. An estimate until the flight has landed. */
+                arrivalDelayMinutes: number | null;
+                waiting: boolean;
+                meals: {
+                    /** @description Null after a cancellation, when it is due at once. */
+                    from: string | null;
+                    /** @description Whether the wait that has been announced reaches that far. */
+                    due: boolean;
+                };
+                refund: {
+                    /** @description Null after a cancellation, when it is due at once. */
+                    from: string | null;
+                    /** @description Whether the wait that has been announced reaches that far. */
+                    due: boolean;
+                };
+                compensation: {
+                    amountMinor: number;
+                    currency: string;
+                    /** @enum {string} */
+                    ground: "cancellation" | "delay";
+                    /** @description False while it only may be owed. */
+                    certain: boolean;
+                    halved: boolean;
+                } | null;
+                noCompensation: ("delay_too_short" | "extraordinary" | "ample_notice" | "close_replacement" | "not_travelled") | null;
+                fullCompensation: {
+                    amountMinor: number;
+                    currency: string;
+                };
+                claimableFrom: string | null;
+            }[];
+            /** @description What was announced and when, oldest first. */
+            record: {
+                sliceId: string;
+                flightNumber: string;
+                /** @enum {string} */
+                kind: "retimed" | "estimate" | "cancelled" | "reinstated" | "diverted" | "departed" | "landed" | "cause";
+                /** @description The departure or arrival that was announced. */
+                time: string;
+                /** @enum {string} */
+                cause: "unknown" | "airline" | "extraordinary";
+                /** @description With the airport's own offset: 2027-03-28T10:00:00+02:00. */
+                announcedAt: string;
+            }[];
+        };
+        Profile: {
+            id: string;
+            email: string;
+            emailVerified: boolean;
+            firstName: string;
+            lastName: string;
+            phone: string | null;
+            /** @enum {string} */
+            language: "en" | "nb";
+            pushEnabled: boolean;
+            createdAt: string;
+        };
+        SavedPassenger: {
+            id: string;
+            title: ("mr" | "ms" | "mrs" | "miss" | "mx" | "dr") | null;
+            firstName: string;
+            lastName: string;
+            dateOfBirth: string;
+            /**
+             * @description As of today.
+             * @enum {string}
+             */
+            type: "adult" | "child" | "infant";
         };
         Offer: {
             id: string;

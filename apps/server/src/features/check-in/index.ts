@@ -1,3 +1,6 @@
 import type { Feature } from '../../infra/context.ts';
+import { checkInRoutes } from './routes.ts';
 
-export const checkInFeature: Feature = () => undefined;
+export const checkInFeature: Feature = (app, ctx) => {
+  checkInRoutes(app, ctx);
+};

@@ -1,3 +1,12 @@
 import type { Feature } from '../../infra/context.ts';
+import { changeRoutes } from './change-routes.ts';
+import { recordAnnouncements } from './record.ts';
+import { rightsRoutes } from './rights-routes.ts';
+import { verifyRoutes } from './verify-routes.ts';
 
-export const disruptionFeature: Feature = () => undefined;
+export const disruptionFeature: Feature = (app, ctx) => {
+  changeRoutes(app, ctx);
+  rightsRoutes(app, ctx);
+  verifyRoutes(app, ctx);
+  ctx.hooks.flightChanged.on((change) => recordAnnouncements(ctx, change));
+};
