@@ -89,6 +89,31 @@ CREATE TABLE "auto_check_ins" (
 	CONSTRAINT "auto_check_ins_trip_id_segment_id_pk" PRIMARY KEY("trip_id","segment_id")
 );
 --> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"trip_id" uuid,
+	"kind" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"status" text DEFAULT 'created' NOT NULL,
+	"payment_status" text DEFAULT 'not_started' NOT NULL,
+	"failure" text,
+	"lines" jsonb,
+	"total_minor" bigint NOT NULL,
+	"expected_total_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"hold_expires_at" timestamptz NOT NULL,
+	"payment_intent_id" text,
+	"payment_method" text,
+	"challenge_url" text,
+	"booking_id" text,
+	"booking_ref" text,
+	"settle_at" timestamptz,
+	"created_at" timestamptz NOT NULL,
+	"attempted_at" timestamptz,
+	"paid_at" timestamptz
+);
+--> statement-breakpoint
 CREATE TABLE "announcements" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "announcements_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"flight_id" text NOT NULL,
@@ -173,6 +198,10 @@ ALTER TABLE "segments" ADD CONSTRAINT "segments_flight_id_flights_id_fk" FOREIGN
 --> statement-breakpoint
 ALTER TABLE "auto_check_ins" ADD CONSTRAINT "auto_check_ins_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE set null ON UPDATE no action;
+--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "disruption_mails" ADD CONSTRAINT "disruption_mails_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;
@@ -204,6 +233,14 @@ CREATE INDEX "users_demo_index" ON "users" USING btree ("demo") WHERE "users"."d
 CREATE INDEX "bookings_completes_at_index" ON "bookings" USING btree ("completes_at");
 --> statement-breakpoint
 CREATE INDEX "segments_flight_id_index" ON "segments" USING btree ("flight_id");
+--> statement-breakpoint
+CREATE INDEX "orders_user_id_created_at_index" ON "orders" USING btree ("user_id","created_at");
+--> statement-breakpoint
+CREATE INDEX "orders_trip_id_index" ON "orders" USING btree ("trip_id");
+--> statement-breakpoint
+CREATE INDEX "orders_settle_at_index" ON "orders" USING btree ("settle_at") WHERE "orders"."settle_at" is not null;
+--> statement-breakpoint
+CREATE INDEX "orders_never_charged" ON "orders" USING btree ("created_at") WHERE "orders"."failure" <> 'refunded';
 --> statement-breakpoint
 CREATE INDEX "announcements_flight_id_index" ON "announcements" USING btree ("flight_id");
 --> statement-breakpoint

@@ -1,3 +1,17 @@
+import { airlinePayments } from '../../adapters/payments/index.ts';
 import type { Feature } from '../../infra/context.ts';
+import type { Checkout } from './checkout.ts';
+import { listOrders } from './read-orders.ts';
+import { checkoutRoutes } from './routes.ts';
+import { forgetUnchargedOrders, measureUnsettledPayments, settleDueOrders } from './sweep-orders.ts';
 
-export const checkoutFeature: Feature = () => undefined;
+export { getReceipt } from './read-orders.ts';
+
+export const checkoutFeature: Feature = (app, ctx) => {
+  const checkout: Checkout = { ...ctx, payments: airlinePayments(ctx.airline) };
+  checkoutRoutes(app, checkout);
+  ctx.jobs.every('settle-orders', 2, () => settleDueOrders(checkout));
+  ctx.jobs.every('forget-uncharged-orders', 3600, () => forgetUnchargedOrders(ctx));
+  ctx.hooks.exportingAccount.on(async ({ id }) => ({ orders: await listOrders(ctx, id) }));
+  measureUnsettledPayments(ctx);
+};
