@@ -31,7 +31,6 @@ export async function startStack({ env: more = {}, events = true }: StackOptions
   let offset = 0;
   const clock = {
     now: () => Date.now() + offset,
-    /** Access tokens expire by this clock too, so sign up or refresh after a long jump. */
     advance: (milliseconds: number) => void (offset += milliseconds),
     set: (time: string) => void (offset = Date.parse(time) - Date.now()),
   };

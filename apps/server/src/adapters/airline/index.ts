@@ -15,6 +15,11 @@ const SLOW_FACTOR = 3;
 const FAILURES_BEFORE_PAUSE = 8;
 const PAUSE_MS = 1000;
 
+/** After this long, a call to the airline has been answered or given up. */
+export function longestAirlineCallMs(settings: Settings): number {
+  return settings.AIRLINE_TIMEOUT_MS * SLOW_FACTOR;
+}
+
 /** The airline's systems, or the sandbox: nothing here knows which. While they are down, calls fail at once. */
 export function connectAirline(settings: Settings, metrics: Registry): AirlineApi {
   const key = settings.AIRLINE_KEY ?? settings.SANDBOX_KEY;
