@@ -48,6 +48,61 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "alert_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"muted" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "alerts_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"type" text NOT NULL,
+	"words" jsonb NOT NULL,
+	"link" text NOT NULL,
+	"flight_id" text,
+	"user_id" uuid,
+	"urgency" text NOT NULL,
+	"collapse_key" text NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	"expires_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "check_in_reminders" (
+	"trip_id" uuid NOT NULL,
+	"segment_id" text NOT NULL,
+	CONSTRAINT "check_in_reminders_trip_id_segment_id_pk" PRIMARY KEY("trip_id","segment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"platform" text NOT NULL,
+	"token" text NOT NULL,
+	"registered_at" timestamptz NOT NULL,
+	CONSTRAINT "device_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "flight_announcements" (
+	"flight_id" text PRIMARY KEY NOT NULL,
+	"departure" timestamptz,
+	"check_in_open" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"user_id" uuid NOT NULL,
+	"alert_id" bigint NOT NULL,
+	"trip_id" uuid,
+	"segment_id" text,
+	"read" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "notifications_user_id_alert_id_pk" PRIMARY KEY("user_id","alert_id")
+);
+--> statement-breakpoint
+CREATE TABLE "web_push_keys" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"public_key" text NOT NULL,
+	"private_key" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "booking_records" (
 	"booking_id" text PRIMARY KEY NOT NULL,
 	"secret" text NOT NULL,
@@ -155,6 +210,17 @@ CREATE TABLE "flights" (
 	"record" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "airport_boards" (
+	"airport" text PRIMARY KEY NOT NULL,
+	"asked_at" timestamptz NOT NULL,
+	"reports" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "poll_cursors" (
+	"name" text PRIMARY KEY NOT NULL,
+	"cursor" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "saved_passengers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -163,6 +229,13 @@ CREATE TABLE "saved_passengers" (
 	"last_name" text NOT NULL,
 	"date_of_birth" date NOT NULL,
 	CONSTRAINT "saved_passengers_person" UNIQUE("user_id","first_name","last_name","date_of_birth")
+);
+--> statement-breakpoint
+CREATE TABLE "flight_watches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"flight_id" text NOT NULL,
+	CONSTRAINT "flight_watches_flight_user" UNIQUE("flight_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "trips" (
@@ -188,6 +261,18 @@ ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
+ALTER TABLE "alert_settings" ADD CONSTRAINT "alert_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "check_in_reminders" ADD CONSTRAINT "check_in_reminders_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "flight_announcements" ADD CONSTRAINT "flight_announcements_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
 ALTER TABLE "booking_records" ADD CONSTRAINT "booking_records_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "booking_views" ADD CONSTRAINT "booking_views_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;
@@ -212,6 +297,10 @@ ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY
 --> statement-breakpoint
 ALTER TABLE "saved_passengers" ADD CONSTRAINT "saved_passengers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
+ALTER TABLE "flight_watches" ADD CONSTRAINT "flight_watches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "flight_watches" ADD CONSTRAINT "flight_watches_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;
@@ -229,6 +318,18 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
 CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");
 --> statement-breakpoint
 CREATE INDEX "users_demo_index" ON "users" USING btree ("demo") WHERE "users"."demo";
+--> statement-breakpoint
+CREATE INDEX "alerts_collapse_key_id_index" ON "alerts" USING btree ("collapse_key","id");
+--> statement-breakpoint
+CREATE INDEX "alerts_created_at_index" ON "alerts" USING btree ("created_at");
+--> statement-breakpoint
+CREATE INDEX "alerts_user_id_index" ON "alerts" USING btree ("user_id") WHERE user_id is not null;
+--> statement-breakpoint
+CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");
+--> statement-breakpoint
+CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");
+--> statement-breakpoint
+CREATE INDEX "notifications_alert_id_index" ON "notifications" USING brin ("alert_id");
 --> statement-breakpoint
 CREATE INDEX "bookings_completes_at_index" ON "bookings" USING btree ("completes_at");
 --> statement-breakpoint
@@ -251,5 +352,7 @@ CREATE INDEX "flights_date_flight_number_index" ON "flights" USING btree ("date"
 CREATE INDEX "flights_sched_dep_index" ON "flights" USING btree ("sched_dep");
 --> statement-breakpoint
 CREATE INDEX "flights_expected_arrival_index" ON "flights" USING btree ("expected_arrival");
+--> statement-breakpoint
+CREATE INDEX "flight_watches_user_id_index" ON "flight_watches" USING btree ("user_id");
 --> statement-breakpoint
 CREATE INDEX "trips_booking_id_index" ON "trips" USING btree ("booking_id");

@@ -12,6 +12,7 @@ export const ALERT_TYPES = [
   'connection_at_risk',
   'checkin_open',
   'auto_check_in',
+  'auto_check_in_failed',
   'seat_change',
   'rebooked',
   'refund',

@@ -5,10 +5,9 @@ import { instantOf, MINUTE, minutesBetween, type Instant } from './time.ts';
 export type FlightState = FlightProgress & Pick<Flight, 'gate' | 'terminal' | 'divertedTo'>;
 
 export type FlightAlert =
-  | { type: 'cancellation' | 'diversion' | 'boarding' | 'delay' }
+  | { type: 'cancellation' | 'diversion' | 'boarding' | 'delay' | 'gate_change' }
   | { type: 'leaving_earlier'; was: Instant }
-  | { type: 'schedule_change'; reinstated: boolean }
-  | { type: 'gate_change'; first: boolean };
+  | { type: 'schedule_change'; reinstated: boolean };
 
 export interface FlightNews {
   alerts: FlightAlert[];
@@ -42,11 +41,11 @@ function gateAlert(before: FlightState, after: FlightState): FlightAlert | null 
   const changed = (was: string | null, is: string | null): boolean =>
     was !== null && is !== null && was !== is;
   if (changed(before.gate, after.gate) || changed(before.terminal, after.terminal)) {
-    return { type: 'gate_change', first: false };
+    return { type: 'gate_change' };
   }
   // A first gate sends nobody to the wrong place, so it is worth an alert only when it is all the news there is.
   const alone = expectedDeparture(before) === expectedDeparture(after) && after.flightStatus !== 'boarding';
-  return before.gate === null && after.gate !== null && alone ? { type: 'gate_change', first: true } : null;
+  return before.gate === null && after.gate !== null && alone ? { type: 'gate_change' } : null;
 }
 
 /**

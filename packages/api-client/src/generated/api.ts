@@ -2135,6 +2135,695 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/v1/flights": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** One day's flights with a number, or on a route, in order of departure. */
+        get: {
+            parameters: {
+                query: {
+                    date: string;
+                    flightNumber?: string;
+                    origin?: string;
+                    destination?: string;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            flights: {
+                                flightId: string;
+                                flightNumber: string;
+                                /** @description The scheduled date at the origin. */
+                                date: string;
+                                origin: string;
+                                destination: string;
+                                originAirport: components["schemas"]["Airport"];
+                                destinationAirport: components["schemas"]["Airport"];
+                                /** @description With the airport's own offset: 2027-03-28T10:00:00+02:00. */
+                                schedDep: string;
+                                /** @description With the airport's own offset: 2027-03-28T10:00:00+02:00. */
+                                schedArr: string;
+                                estDep: string | null;
+                                estArr: string | null;
+                                /** @description With the airport's own offset: 2027-03-28T10:00:00+02:00. */
+                                boardingTime: string;
+                                gate: string | null;
+                                terminal: string | null;
+                                arrivalTerminal: string | null;
+                                /** @enum {string} */
+                                flightStatus: "scheduled" | "on_time" | "delayed" | "boarding" | "departed" | "landed" | "cancelled" | "diverted";
+                                aircraft: string | null;
+                                operatedBy: {
+                                    code: string;
+                                    name: string;
+                                    checkInUrl: string | null;
+                                } | null;
+                                divertedTo: components["schemas"]["Airport"] | null;
+                                /** @enum {string} */
+                                cause: "unknown" | "airline" | "extraordinary";
+                                cancelledAt: string | null;
+                                id: string;
+                            }[];
+                            /** @description The airline did not answer, so these are the flights as last heard of. */
+                            stale: boolean;
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/flights/{flightId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** One flight. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    flightId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Flight"];
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/flight-watches": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The flights that the account follows, soonest first, with an ETag. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            watches: components["schemas"]["FlightWatch"][];
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        /**
+         * Follows a flight, to get its alerts.
+         * @description With no `origin`, every leg is followed. Refused with `not_found`, `flight_over` or `too_many_watches`.
+         */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        flightNumber: string;
+                        date: string;
+                        origin?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["FlightWatch"];
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/flight-watches/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Stops following a flight. */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/airline-events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Where the airline posts its signed news.
+         * @description A duplicate, or news older than what the server holds, is accepted and changes nothing.
+         */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        type: "flight.changed";
+                        flight: {
+                            /** @description Designator and number with no space or leading zero: XY2. */
+                            flightNumber: string;
+                            /**
+                             * Format: date
+                             * @description The scheduled date at the origin. It stays when the flight is retimed.
+                             */
+                            date: string;
+                            origin: string;
+                            destination: string;
+                            /** Format: date-time */
+                            schedDep: string;
+                            /** Format: date-time */
+                            schedArr: string;
+                            /** @description The estimate, and the actual time once it has left. */
+                            estDep: string | null;
+                            /** @description The estimate, and the actual time once it has landed. */
+                            estArr: string | null;
+                            gate: string | null;
+                            terminal: string | null;
+                            arrivalTerminal: string | null;
+                            /** @enum {string} */
+                            status: "scheduled" | "on_time" | "delayed" | "boarding" | "departed" | "landed" | "cancelled" | "diverted";
+                            /** @description A name for travellers: Airbus A320neo. */
+                            aircraft: string | null;
+                            /** @description Set when a partner flies it. */
+                            operatedBy: {
+                                code: string;
+                                name: string;
+                                checkInUrl: string | null;
+                            } | null;
+                            divertedTo: string | null;
+                            /** @enum {string} */
+                            cause: "unknown" | "airline" | "extraordinary";
+                            /** @description When the cancellation was announced. */
+                            cancelledAt: string | null;
+                            /**
+                             * Format: date-time
+                             * @description Later with every change to this flight, by a millisecond at least. It orders news.
+                             */
+                            updatedAt: string;
+                        };
+                    } | {
+                        /** @enum {string} */
+                        type: "booking.changed";
+                        /** @description Opaque, safe in a URL, and never reused. */
+                        bookingId: string;
+                        version: number;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/notifications": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The inbox, newest first, with an ETag. */
+        get: {
+            parameters: {
+                query?: {
+                    before?: string;
+                    limit?: number;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            notifications: components["schemas"]["Notification"][];
+                            /** @description In the whole inbox. */
+                            unread: number;
+                            /** @description The `before` of the next page, if there is one. */
+                            next: string | null;
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/notifications/{id}/read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Marks a notification as read. */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @default false */
+                        andOlder?: boolean;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/notification-settings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** What is pushed to this account, with an ETag. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            pushEnabled: boolean;
+                            /** @description The types that reach the inbox only. */
+                            muted: ("cancellation" | "delay" | "leaving_earlier" | "schedule_change" | "gate_change" | "boarding" | "diversion" | "connection_at_risk" | "checkin_open" | "auto_check_in" | "auto_check_in_failed" | "seat_change" | "rebooked" | "refund" | "claim")[];
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        /** Chooses what is pushed. */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        pushEnabled: boolean;
+                        /** @description The types that reach the inbox only. */
+                        muted: ("cancellation" | "delay" | "leaving_earlier" | "schedule_change" | "gate_change" | "boarding" | "diversion" | "connection_at_risk" | "checkin_open" | "auto_check_in" | "auto_check_in_failed" | "seat_change" | "rebooked" | "refund" | "claim")[];
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            pushEnabled: boolean;
+                            /** @description The types that reach the inbox only. */
+                            muted: ("cancellation" | "delay" | "leaving_earlier" | "schedule_change" | "gate_change" | "boarding" | "diversion" | "connection_at_risk" | "checkin_open" | "auto_check_in" | "auto_check_in_failed" | "seat_change" | "rebooked" | "refund" | "claim")[];
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/web-push-key": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The key that a browser subscribes with. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            key: string;
+                        };
+                    };
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/device-token": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Sends this sign-in's alerts to a device. */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        platform: "ios" | "android" | "web";
+                        /** @description On the web, the browser's subscription as JSON. */
+                        token: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        /** Stops pushes to the device of this sign-in. */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description A problem. */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/v1/trips/{id}/alternatives": {
         parameters: {
             query?: never;
@@ -2810,6 +3499,14 @@ export interface components {
                 url: string;
             } | null;
         };
+        FlightWatchInput: {
+            id: string;
+            userId: string;
+            flightNumber: string;
+            date: string;
+            origin: string;
+            flight: components["schemas"]["FlightInput"];
+        };
         SegmentInput: {
             flightId: string;
             flightNumber: string;
@@ -3036,6 +3733,19 @@ export interface components {
                 /** Format: date-time */
                 submittedAt: string;
             }[];
+        };
+        NotificationInput: {
+            id: string;
+            /** @enum {string} */
+            type: "cancellation" | "delay" | "leaving_earlier" | "schedule_change" | "gate_change" | "boarding" | "diversion" | "connection_at_risk" | "checkin_open" | "auto_check_in" | "auto_check_in_failed" | "seat_change" | "rebooked" | "refund" | "claim";
+            title: string;
+            body: string;
+            /** @description The screen of the app that it leads to. */
+            link: string;
+            flightId: string | null;
+            segmentId: string | null;
+            sentAt: string;
+            read: boolean;
         };
         /** @description A paid order is its own receipt. */
         OrderInput: {
@@ -3374,6 +4084,14 @@ export interface components {
                 url: string;
             } | null;
         };
+        FlightWatch: {
+            id: string;
+            userId: string;
+            flightNumber: string;
+            date: string;
+            origin: string;
+            flight: components["schemas"]["Flight"];
+        };
         Segment: {
             flightId: string;
             flightNumber: string;
@@ -3600,6 +4318,19 @@ export interface components {
                 /** Format: date-time */
                 submittedAt: string;
             }[];
+        };
+        Notification: {
+            id: string;
+            /** @enum {string} */
+            type: "cancellation" | "delay" | "leaving_earlier" | "schedule_change" | "gate_change" | "boarding" | "diversion" | "connection_at_risk" | "checkin_open" | "auto_check_in" | "auto_check_in_failed" | "seat_change" | "rebooked" | "refund" | "claim";
+            title: string;
+            body: string;
+            /** @description The screen of the app that it leads to. */
+            link: string;
+            flightId: string | null;
+            segmentId: string | null;
+            sentAt: string;
+            read: boolean;
         };
         /** @description A paid order is its own receipt. */
         Order: {

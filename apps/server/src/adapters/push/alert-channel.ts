@@ -6,8 +6,8 @@ export interface AlertData {
   type: string;
   link: string;
   notificationId: string;
-  flightId?: string;
-  segmentId?: string;
+  flightId?: string | undefined;
+  segmentId?: string | undefined;
 }
 
 export interface Delivery {

@@ -47,7 +47,7 @@ function resultOf(status: number, retryAfter: string | string[] | undefined, now
 }
 
 export function createWebPushChannel(options: WebPushOptions, now: () => Instant): AlertChannel {
-  const dispatcher = new Agent({ connections: 32 });
+  const dispatcher = new Agent({ connections: 128 });
   const signed = new Map<string, string>();
   let signedAt = now();
 
@@ -77,7 +77,7 @@ export function createWebPushChannel(options: WebPushOptions, now: () => Instant
   }
 
   return {
-    concurrency: 8,
+    concurrency: 32,
     parseToken(given) {
       const known = knownSubscription(given);
       return known && JSON.stringify(known);
