@@ -4,6 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 export interface Page {
   setTitle: (title: string) => void;
   setLanguage: (language: string) => void;
+  /** Stores the app itself, so that it starts with no network. */
+  keepForOffline: () => void;
   /** Says something to a screen reader without moving its focus. */
   announce: (message: string) => void;
 }
@@ -11,5 +13,6 @@ export interface Page {
 export const page: Page = {
   setTitle: () => undefined,
   setLanguage: () => undefined,
+  keepForOffline: () => undefined,
   announce: (message) => AccessibilityInfo.announceForAccessibility(message),
 };

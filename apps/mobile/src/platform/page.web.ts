@@ -14,6 +14,10 @@ export const page: Page = {
   setLanguage(language) {
     document.documentElement.lang = language;
   },
+  keepForOffline() {
+    // Browsers offer service workers only over HTTPS and on localhost.
+    if (isSecureContext) void navigator.serviceWorker.register('/sw.js');
+  },
   announce(message) {
     liveRegion.textContent = message;
   },

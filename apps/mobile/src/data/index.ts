@@ -1,0 +1,17 @@
+export { useAirline } from './airline';
+export { api, guestApi, serverUrl } from './api';
+export { ApiError, errorCode, unwrap } from './api-error';
+export { isOnline, useOnline } from './connection';
+export { DataProvider } from './data-provider';
+export { showFieldErrors, useErrorMessage } from './error-messages';
+export { chooseLanguage, useLanguageChoice } from './language-choice';
+export { useNow } from './now';
+export { saveProfile, useProfile, type Profile } from './profile';
+export { defineResource } from './resource';
+export { accessToken, isSignedIn, onSignOut, useSession } from './session';
+export { signIn, signInWith, signOut, signUp } from './sign-in';
+export { diskFailing } from './store';
+export { defineLocal, useStored } from './stored';
+export { onSynced, syncNow, useLastSync } from './sync';
+export { archive, dropTrip, onTripsChanged, saveTrip, useTrip, useTrips } from './trips';
+export { useResource } from './use-resource';
