@@ -1,4 +1,4 @@
-import { startProduct, type Product } from '@airline/testing/product';
+import { freshProduct, type Product } from '@airline/testing/product-fixture';
 import type { Traveller } from '@airline/testing/travellers';
 import { test as base, expect } from '@playwright/test';
 import { signInAs } from './sign-in.ts';
@@ -16,7 +16,7 @@ export const test = base.extend<Fixtures, { product: Product }>({
   product: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const product = await startProduct();
+      const product = await freshProduct();
       await use(product);
       await product.remove();
     },
