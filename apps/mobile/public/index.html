@@ -27,6 +27,11 @@
       #root:empty {
         background: url('/icons/mark.svg') center / 96px no-repeat;
       }
+      #early-paint {
+        position: fixed;
+        inset: 0;
+        display: flex;
+      }
       noscript {
         display: block;
         padding: 24px;
@@ -37,5 +42,12 @@
   <body>
     <noscript>This app needs JavaScript. Denne appen trenger JavaScript.</noscript>
     <div id="root"></div>
+    <script>
+      // Shows the kept copy of this screen until the app has started. src/platform/early-paint.web.ts writes it.
+      {
+        const copy = localStorage.getItem(`early-paint:${location.pathname}`);
+        if (copy) document.body.insertAdjacentHTML('beforeend', `<div id="early-paint">${copy}</div>`);
+      }
+    </script>
   </body>
 </html>

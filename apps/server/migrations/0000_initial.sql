@@ -191,6 +191,13 @@ CREATE TABLE "trip_codes" (
 	"expires_at" timestamptz NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "pass_links" (
+	"token" text PRIMARY KEY NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"serial" text NOT NULL,
+	CONSTRAINT "pass_links_trip_serial" UNIQUE("trip_id","serial")
+);
+--> statement-breakpoint
 CREATE TABLE "feedback" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid,
@@ -249,6 +256,28 @@ CREATE TABLE "trips" (
 	CONSTRAINT "trips_user_booking" UNIQUE("user_id","booking_id")
 );
 --> statement-breakpoint
+CREATE TABLE "apple_passes" (
+	"serial" text PRIMARY KEY NOT NULL,
+	"booking_id" text NOT NULL,
+	"authentication_token" text NOT NULL,
+	"content_hash" text NOT NULL,
+	"modified_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "apple_registrations" (
+	"device_id" text NOT NULL,
+	"serial" text NOT NULL,
+	"push_token" text NOT NULL,
+	"update_tag" bigint,
+	"registered_at" timestamptz NOT NULL,
+	CONSTRAINT "apple_registrations_device_id_serial_pk" PRIMARY KEY("device_id","serial")
+);
+--> statement-breakpoint
+CREATE TABLE "google_passes" (
+	"serial" text PRIMARY KEY NOT NULL,
+	"booking_id" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "throttles" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -293,6 +322,8 @@ ALTER TABLE "disruption_mails" ADD CONSTRAINT "disruption_mails_booking_id_booki
 --> statement-breakpoint
 ALTER TABLE "trip_codes" ADD CONSTRAINT "trip_codes_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
+ALTER TABLE "pass_links" ADD CONSTRAINT "pass_links_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "saved_passengers" ADD CONSTRAINT "saved_passengers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
@@ -304,6 +335,12 @@ ALTER TABLE "flight_watches" ADD CONSTRAINT "flight_watches_flight_id_flights_id
 ALTER TABLE "trips" ADD CONSTRAINT "trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "apple_passes" ADD CONSTRAINT "apple_passes_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "apple_registrations" ADD CONSTRAINT "apple_registrations_serial_apple_passes_serial_fk" FOREIGN KEY ("serial") REFERENCES "public"."apple_passes"("serial") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "google_passes" ADD CONSTRAINT "google_passes_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 CREATE INDEX "email_secrets_user_id_index" ON "email_secrets" USING btree ("user_id");
 --> statement-breakpoint
@@ -356,3 +393,11 @@ CREATE INDEX "flights_expected_arrival_index" ON "flights" USING btree ("expecte
 CREATE INDEX "flight_watches_user_id_index" ON "flight_watches" USING btree ("user_id");
 --> statement-breakpoint
 CREATE INDEX "trips_booking_id_index" ON "trips" USING btree ("booking_id");
+--> statement-breakpoint
+CREATE INDEX "apple_passes_booking_id_index" ON "apple_passes" USING btree ("booking_id");
+--> statement-breakpoint
+CREATE INDEX "apple_registrations_serial_index" ON "apple_registrations" USING btree ("serial");
+--> statement-breakpoint
+CREATE INDEX "apple_registrations_push_token_index" ON "apple_registrations" USING btree ("push_token");
+--> statement-breakpoint
+CREATE INDEX "google_passes_booking_id_index" ON "google_passes" USING btree ("booking_id");

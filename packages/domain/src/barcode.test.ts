@@ -60,9 +60,9 @@ test('case 3: the barcode cuts a 40-character name, keeping the slash and an ini
   expect(decoded({ lastName: 'Wolfeschlegelsteinhausen' }).passengerName).toBe('WOLFESCHLEGELSTEIN/B');
 });
 
-test('any name gives a barcode of one length, and scanning it finds the booking again', () => {
+test('any name gives a barcode of one length, and scanning it finds the booking again', async () => {
   const name = fc.stringMatching(/^[A-Za-zÆØÅæøåßéДмΩ][A-Za-zÆØÅæøåßéДмΩ' -]{0,39}$/);
-  fc.assert(
+  await fc.assert(
     fc.property(name, name, (firstName, lastName) => {
       const barcode = encodeBoardingPass({ ...facts, firstName, lastName });
       expect(barcode).toMatch(/^[ -~]{119}$/);

@@ -34,24 +34,24 @@ export function validPasses(trip: Itinerary): Pass[] {
   );
 }
 
-/** One pass for each passenger and flight that has had any: the valid one, or else the last that was issued. */
-export function latestPasses(trip: Itinerary): Pass[] {
-  const latest = new Map<string, TripDocument>();
-  for (const document of trip.documents.filter(({ kind }) => kind === 'boarding_pass')) {
-    const holder = `${document.passengerId} ${document.segmentId}`;
-    if (!latest.get(holder)?.valid) latest.set(holder, document);
-  }
-  return [...latest.values()].flatMap(({ id }) => passOf(trip, id) ?? []);
+/** Of all the issues under one serial, the valid one, or else the last. */
+export function latestPass(trip: Itinerary, walletSerial: string | null): Pass | undefined {
+  const issues = trip.documents.filter((document) => document.walletSerial === walletSerial);
+  return passOf(trip, (issues.find(({ valid }) => valid) ?? issues[issues.length - 1])?.id);
 }
 
-/** The pass that stands in this one's place today. That is the same one while it is valid, or if nothing has replaced it. */
-export function currentPass(trip: Itinerary, documentId: string): Pass | undefined {
-  const pass = passOf(trip, documentId);
-  if (!pass || pass.document.valid) return pass;
-  return (
-    passOf(trip, pass.document.replacedBy) ??
-    latestPasses(trip).find(({ document }) => document.walletSerial === pass.document.walletSerial)
-  );
+/** What its holder should be looking at today: the newest issue, or after a rebooking the new flight's pass. */
+export function currentPass(trip: Itinerary, walletSerial: string | null): Pass | undefined {
+  const latest = latestPass(trip, walletSerial);
+  return passOf(trip, latest?.document.replacedBy) ?? latest;
+}
+
+/** Passes that ended without a reissue, because their flight was cancelled or changed. */
+export function withdrawnPasses(trip: Itinerary): Pass[] {
+  const serials = new Set(trip.documents.map(({ walletSerial }) => walletSerial));
+  return [...serials]
+    .flatMap((serial) => latestPass(trip, serial) ?? [])
+    .filter(({ document }) => !document.valid);
 }
 
 /** A phone with no signal hears of no departure, so a flight is also behind the traveller once it should have landed. */

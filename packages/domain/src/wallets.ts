@@ -21,3 +21,7 @@ export function walletAddress(walletPassUrls: readonly string[], format: WalletF
   const tokens = others.map((url) => url.slice(url.lastIndexOf('/') + 1));
   return `${first}${format === 'pkpass' ? '' : `/${format}`}${tokens.length > 0 ? `?with=${tokens.join(',')}` : ''}`;
 }
+
+export function googleSavePage(jwt: string): string {
+  return `https://pay.google.com/gp/v/save/${jwt}`;
+}

@@ -4,7 +4,6 @@ import { request } from 'undici';
 import { createAccessTokenSource, type ServiceAccount } from '../google/service-account.ts';
 
 export const GOOGLE_WALLET_URL = 'https://walletobjects.googleapis.com';
-const SAVE_PAGE = 'https://pay.google.com/gp/v/save';
 const SCOPE = 'https://www.googleapis.com/auth/wallet_object.issuer';
 const ALREADY_THERE = 409;
 
@@ -16,12 +15,8 @@ export interface GoogleWallet {
   saveJwt(objects: { id: string; classId: string }[]): string;
 }
 
-export function savePageFor(jwt: string): string {
-  return `${SAVE_PAGE}/${jwt}`;
-}
-
 export function createGoogleWallet(
-  settings: { url: string; issuerId: string; account: ServiceAccount; origin: () => string },
+  settings: { url: string; issuerId: string; account: ServiceAccount; origin: string },
   now: () => Instant,
 ): GoogleWallet {
   const { url, issuerId, account, origin } = settings;
@@ -53,7 +48,7 @@ export function createGoogleWallet(
         aud: 'google',
         typ: 'savetowallet',
         iat: Math.floor(now() / SECOND),
-        origins: [origin()],
+        origins: [origin],
         payload: { flightObjects: objects.map(({ id, classId }) => ({ id, classId })) },
       }),
   };
