@@ -1,3 +1,4 @@
+import type { FlightRecord } from '@airline/airline-contract/flights';
 import type { Flight } from '@airline/domain/flight';
 import type { Itinerary } from '@airline/domain/trip';
 
@@ -34,6 +35,8 @@ export interface BookingChange {
 export class Hooks {
   /** Once the database is migrated and before jobs or requests run. Throw a `StartupError` to refuse to start. */
   readonly starting = new Hook<undefined>();
+  /** Before flights are stored: lays a public status feed over the airline's records. */
+  readonly amendingFlights = new Hook<FlightRecord[], FlightRecord[]>();
   /** Inside the transaction that stores the news. */
   readonly flightChanged = new Hook<FlightChange>();
   /** Inside the transaction that stores the change. News of a flight brings all of its bookings at once. */
@@ -50,6 +53,8 @@ export class Hooks {
     { id: string; email: string; emailVerified: boolean },
     Record<string, unknown>
   >();
+  /** Inside the transaction that deletes an account, for rows that no foreign key takes along. */
+  readonly deletingAccount = new Hook<{ id: string }>();
   /** Once requests and jobs have drained: close connections and threads. */
   readonly stopped = new Hook<undefined>();
 }

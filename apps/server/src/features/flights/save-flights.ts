@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { FlightRecord } from '@airline/airline-contract/flights';
 import { expectedArrival, flightIdOf } from '@airline/domain/flight';
 import { instantOf } from '@airline/domain/time';
@@ -12,8 +13,14 @@ function rowOf(record: FlightRecord): typeof flights.$inferInsert {
   return { id: flightIdOf(record), flightNumber, date, origin, destination, ...times, record };
 }
 
+/** Records of the same age differ only in what a status feed has laid over them since. */
 function isNewer(record: FlightRecord, stored: FlightRecord): boolean {
-  return instantOf(record.updatedAt) > instantOf(stored.updatedAt);
+  const lead = instantOf(record.updatedAt) - instantOf(stored.updatedAt);
+  return lead > 0 || (lead === 0 && !isDeepStrictEqual(record, stored));
+}
+
+async function amended(ctx: Context, records: FlightRecord[]): Promise<FlightRecord[]> {
+  return (await ctx.hooks.amendingFlights.emit(records)).at(-1) ?? records;
 }
 
 export async function storedFlights(ctx: Context, flightIds: string[]): Promise<Map<string, FlightRecord>> {
@@ -28,11 +35,12 @@ export async function storedFlights(ctx: Context, flightIds: string[]): Promise<
  * Stores flights, and calls `flightChanged` for each that is new or newer. Older news never overwrites newer.
  * The rows stay locked until the transaction ends; whoever also locks bookings does so after this.
  */
-export function saveFlights(ctx: Context, records: FlightRecord[]): Promise<void> {
+export async function saveFlights(ctx: Context, given: FlightRecord[]): Promise<void> {
+  const records = await amended(ctx, given);
   const news = new Map(
     records.map((record) => [flightIdOf(record), record]).sort() as [string, FlightRecord][],
   );
-  if (news.size === 0) return Promise.resolve();
+  if (news.size === 0) return;
   return ctx.transaction(async () => {
     const added = await ctx.db
       .insert(flights)
@@ -64,7 +72,7 @@ export function saveFlights(ctx: Context, records: FlightRecord[]): Promise<void
 /** For events and polls: takes only what is newer for flights already stored, each in a transaction of its own. */
 export async function applyFlightNews(ctx: Context, records: FlightRecord[]): Promise<void> {
   const stored = await storedFlights(ctx, records.map(flightIdOf));
-  for (const record of records) {
+  for (const record of await amended(ctx, records)) {
     const known = stored.get(flightIdOf(record));
     if (known && isNewer(record, known)) await saveFlights(ctx, [record]);
   }

@@ -15,6 +15,8 @@ type Authenticate = (accessToken: string) => Promise<Account | null>;
 declare module 'fastify' {
   interface FastifyInstance {
     authenticateWith(authenticate: Authenticate): void;
+    /** For a token that does not come in a header. */
+    authenticate: Authenticate;
   }
   interface FastifyContextConfig {
     /** Opens a route to callers with no token. */
@@ -32,6 +34,7 @@ declare module 'fastify' {
 export function requireAccounts(app: FastifyInstance): void {
   let authenticate: Authenticate = () => Promise.resolve(null);
   app.decorate('authenticateWith', (given: Authenticate) => void (authenticate = given));
+  app.decorate('authenticate', (accessToken: string) => authenticate(accessToken));
   app.decorateRequest('account');
   app.decorateRequest('optionalAccount', function () {
     const header = this.headers.authorization ?? '';
