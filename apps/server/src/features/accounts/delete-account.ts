@@ -12,6 +12,7 @@ export async function deleteAccount(ctx: Context, account: Account, password: st
   const user = await confirmPassword(ctx, account, password);
   await ctx.transaction(async () => {
     await endSessionsOfUser(ctx, user.id);
+    await ctx.hooks.deletingAccount.emit({ id: user.id });
     await ctx.db.delete(users).where(eq(users.id, user.id));
     if (user.emailVerifiedAt !== null) await queueMail(ctx, accountMail(ctx, 'deleted', user));
   });
