@@ -83,7 +83,8 @@ const expo: ExpoConfig = {
     ],
     ['./plugins/google-pay.js', { enabled: payments.googlePay !== null }],
   ],
-  experiments: { reactCompiler: true },
+  // Each screen of the web app loads only the code that it uses.
+  experiments: { reactCompiler: true, chunking: { mode: 'granular' } } as ExpoConfig['experiments'],
   extra: {
     serverUrl: server.origin,
     // What the airline's systems offer is unknown until the first sync.

@@ -1,1 +1,2 @@
-export { RootLayout as default, CrashScreen as ErrorBoundary } from '@/features/frame';
+export { CrashScreen as ErrorBoundary } from '@/features/frame/crash-screen';
+export { RootLayout as default } from '@/features/frame/root-layout';

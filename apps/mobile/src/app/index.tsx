@@ -1,1 +1,1 @@
-export { Launch as default } from '@/features/frame';
+export { Launch as default } from '@/features/frame/launch';

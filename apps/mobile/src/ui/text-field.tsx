@@ -1,11 +1,4 @@
 import { useId, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPath,
-  type FieldValues,
-  type UseControllerProps,
-} from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useLiveRegion } from './announce';
 import { Icon, type Glyph } from './icon';
@@ -26,7 +19,7 @@ export function FieldError({ message, id }: { message: string | undefined; id?: 
   );
 }
 
-interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   hint?: string;
   error?: string;
@@ -94,41 +87,6 @@ export function TextField({
         </Text>
       ) : null}
     </Column>
-  );
-}
-
-interface FormFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> extends Omit<
-  TextFieldProps,
-  'value' | 'onChangeText' | 'error' | 'ref'
-> {
-  control: Control<Values>;
-  name: Name;
-  rules?: UseControllerProps<Values, Name>['rules'];
-  /** Tidies the text as it is typed: spaces in a card number, say. */
-  format?: (typed: string) => string;
-}
-
-/** A text field bound to react-hook-form, which focuses the first one with an error. */
-export function FormField<Values extends FieldValues, Name extends FieldPath<Values>>({
-  control,
-  name,
-  rules,
-  format,
-  ...rest
-}: FormFieldProps<Values, Name>): ReactNode {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name, rules });
-  return (
-    <TextField
-      ref={ref}
-      value={value ?? ''}
-      onChangeText={(typed) => onChange(format ? format(typed) : typed)}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      {...rest}
-    />
   );
 }
 

@@ -1,1 +1,1 @@
-export { TabsLayout as default } from '@/features/frame';
+export { TabsLayout as default } from '@/features/frame/tabs-layout';

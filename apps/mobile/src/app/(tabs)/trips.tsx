@@ -1,1 +1,1 @@
-export { TripsScreen as default } from '@/features/trips';
+export { TripsScreen as default } from '@/features/trips/trips-screen';

@@ -1,1 +1,1 @@
-export { AddBookingScreen as default } from '@/features/trips';
+export { AddBookingScreen as default } from '@/features/trips/add-booking-screen';

@@ -6,7 +6,8 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { api, saveTrip, showFieldErrors, syncNow, unwrap, useErrorMessage, useOnline } from '@/data';
 import { NeedsConnection, SignedIn } from '@/features/itinerary';
-import { Button, Card, FormField, Notice, Screen, Sheet, Text, toast } from '@/ui';
+import { Button, Card, Notice, Screen, Sheet, Text, toast } from '@/ui';
+import { FormField } from '@/ui/form-field';
 import { PassScanner } from './pass-scanner';
 import { useStrings } from './strings';
 

@@ -1,1 +1,1 @@
-export { TripScreen as default } from '@/features/trips';
+export { TripScreen as default } from '@/features/trips/trip-screen';

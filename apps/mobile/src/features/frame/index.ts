@@ -1,5 +1,0 @@
-export { CrashScreen } from './crash-screen';
-export { Launch } from './launch';
-export { NotFoundScreen } from './not-found-screen';
-export { RootLayout } from './root-layout';
-export { TabsLayout } from './tabs-layout';
