@@ -2,6 +2,7 @@ import { AirlineUnavailable } from '@airline/airline-contract/client';
 import type { Payment } from '@airline/airline-contract/payments';
 import { orderStep } from '@airline/domain/order';
 import { MINUTE, SECOND, type Instant } from '@airline/domain/time';
+import { longestAirlineCallMs } from '../../adapters/airline/index.ts';
 import type { Checkout } from './checkout.ts';
 import { closeOrder, freeHold } from './close-order.ts';
 import { deliverOrder, recordRefund } from './deliver-order.ts';
@@ -15,7 +16,7 @@ const CHALLENGE_POLL = 5 * SECOND;
 
 /** When the sweep takes over from a request that is about to call the airline, in case its server dies. */
 export function settleBy({ clock, settings }: Checkout): Instant {
-  return clock.now() + 3 * settings.AIRLINE_TIMEOUT_MS + SECOND;
+  return clock.now() + longestAirlineCallMs(settings) + SECOND;
 }
 
 /** Acts on what the airline says of an order's payment. */

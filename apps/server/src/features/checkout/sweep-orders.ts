@@ -1,5 +1,5 @@
-import { DAY, SECOND } from '@airline/domain/time';
-import { and, count, eq, isNotNull, isNull, lt, lte, ne, sql } from 'drizzle-orm';
+import { SECOND } from '@airline/domain/time';
+import { and, count, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import { Gauge } from 'prom-client';
 import type { Context } from '../../infra/context.ts';
 import type { Checkout } from './checkout.ts';
@@ -9,7 +9,6 @@ import { orders, type OrderRow } from './tables.ts';
 
 const BATCH_SIZE = 25;
 const RETRY_AFTER = 3 * SECOND;
-const KEEP_UNCHARGED = 7 * DAY;
 
 /** Taking an order puts off its next turn, so one that cannot be settled yet holds up no other. */
 function takeDueOrders({ db, clock }: Context, dueBy: number): Promise<OrderRow[]> {
@@ -39,12 +38,6 @@ export async function settleDueOrders(ctx: Checkout): Promise<void> {
     });
     if (due.length < BATCH_SIZE || results.every(({ status }) => status === 'rejected')) return;
   }
-}
-
-/** An order that never took money is no record that must be kept, and it holds names. */
-export async function forgetUnchargedOrders({ db, clock }: Context): Promise<void> {
-  const old = lt(orders.createdAt, clock.now() - KEEP_UNCHARGED);
-  await db.delete(orders).where(and(ne(orders.failure, 'refunded'), old, isNull(orders.settleAt)));
 }
 
 export function measureUnsettledPayments({ db, metrics }: Context): void {
