@@ -1,1 +1,1 @@
-export { ForgotPasswordScreen as default } from '@/features/account';
+export { ForgotPasswordScreen as default } from '@/features/account/forgot-password-screen';

@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from '@/features/account';
+export { WelcomeScreen as default } from '@/features/account/welcome-screen';

@@ -1,1 +1,1 @@
-export { CreditsScreen as default } from '@/features/profile';
+export { CreditsScreen as default } from '@/features/profile/credits-screen';

@@ -1,1 +1,1 @@
-export { DeleteScreen as default } from '@/features/profile';
+export { DeleteScreen as default } from '@/features/profile/delete-screen';

@@ -1,1 +1,1 @@
-export { DetailsScreen as default } from '@/features/profile';
+export { DetailsScreen as default } from '@/features/profile/details-screen';

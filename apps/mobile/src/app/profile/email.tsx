@@ -1,1 +1,1 @@
-export { EmailScreen as default } from '@/features/profile';
+export { EmailScreen as default } from '@/features/profile/email-screen';

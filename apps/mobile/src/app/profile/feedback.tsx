@@ -1,1 +1,1 @@
-export { FeedbackScreen as default } from '@/features/profile';
+export { FeedbackScreen as default } from '@/features/profile/feedback-screen';

@@ -1,1 +1,1 @@
-export { LanguageScreen as default } from '@/features/profile';
+export { LanguageScreen as default } from '@/features/profile/language-screen';

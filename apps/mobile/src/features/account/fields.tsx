@@ -2,7 +2,7 @@ import { MIN_PASSWORD_LENGTH } from '@airline/domain/contact-details';
 import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
-import { FormField } from '@/ui';
+import { FormField } from '@/ui/form-field';
 import { useFieldRules } from './field-rules';
 import { useStrings } from './strings';
 

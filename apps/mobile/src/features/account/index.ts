@@ -1,12 +1,6 @@
 export { restartAt } from './entrance';
 export { useFieldRules } from './field-rules';
 export { EmailField, NameField, NewPasswordField, PasswordField, PhoneField } from './fields';
-export { ForgotPasswordScreen } from './forgot-password-screen';
 export { Lead, SubmitButton } from './form-parts';
 export { ProfileGate } from './profile-gate';
-export { ResetPasswordScreen } from './reset-password-screen';
-export { SignInScreen } from './sign-in-screen';
-export { SignUpScreen } from './sign-up-screen';
 export { useSubmission } from './use-submission';
-export { VerifyEmailScreen } from './verify-email-screen';
-export { WelcomeScreen } from './welcome-screen';

@@ -43,7 +43,7 @@ export function accessTokenReader(database: Database): (token: string) => Promis
   let verifiers = new Map<string, Verify>();
   let freshUntil = 0;
 
-  const reloadKeys = batched<void, undefined>(async () => {
+  const reloadKeys = batched<null, undefined>(async () => {
     const keys = await validSigningKeys(database);
     verifiers = new Map(
       keys.map((key) => {
@@ -64,7 +64,7 @@ export function accessTokenReader(database: Database): (token: string) => Promis
   return async (token) => {
     const header = headerOf(token);
     // An unknown header may be that of a key which another server has just begun to use.
-    if (!verifiers.has(header) || Date.now() > freshUntil) await reloadKeys();
+    if (!verifiers.has(header) || Date.now() > freshUntil) await reloadKeys(null);
     try {
       return verifiers.get(header)?.(token) ?? null;
     } catch (error) {

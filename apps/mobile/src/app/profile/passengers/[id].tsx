@@ -1,1 +1,1 @@
-export { PassengerScreen as default } from '@/features/profile';
+export { PassengerScreen as default } from '@/features/profile/passenger-screen';

@@ -1,1 +1,1 @@
-export { PassengersScreen as default } from '@/features/profile';
+export { PassengersScreen as default } from '@/features/profile/passengers-screen';
