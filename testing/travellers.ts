@@ -3,14 +3,16 @@ import { HOUR, MINUTE, utcTime, type Instant } from '@airline/domain/time';
 import { Factory } from 'fishery';
 import { httpClient } from './http.ts';
 
-export const newAccount = Factory.define(() => ({
-  email: `traveller-${randomUUID().slice(0, 8)}@example.com`,
-  password: 'three green suitcases',
-  firstName: 'Kari',
-  lastName: 'Nordmann',
-}));
+export const newAccount = Factory.define<Record<'email' | 'password' | 'firstName' | 'lastName', string>>(
+  () => ({
+    email: `traveller-${randomUUID().slice(0, 8)}@example.com`,
+    password: 'three green suitcases',
+    firstName: 'Kari',
+    lastName: 'Nordmann',
+  }),
+);
 
-export const passenger = Factory.define(() => ({
+export const passenger = Factory.define<Record<'firstName' | 'lastName' | 'dateOfBirth', string>>(() => ({
   firstName: 'Kari',
   lastName: 'Nordmann',
   dateOfBirth: '1985-04-12',
