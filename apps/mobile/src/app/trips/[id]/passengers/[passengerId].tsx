@@ -1,0 +1,1 @@
+export { PassengerScreen as default } from '@/features/check-in/passenger-screen';

@@ -1,0 +1,1 @@
+export { PassengerReadiness } from './passenger-readiness';
