@@ -1,0 +1,1 @@
+export { BookingExtrasScreen as default } from '@/features/booking/extras-screens';

@@ -1,0 +1,1 @@
+export { OutboundScreen as default } from '@/features/booking/results-screen';

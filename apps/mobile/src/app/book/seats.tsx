@@ -1,0 +1,1 @@
+export { BookingSeatsScreen as default } from '@/features/booking/extras-screens';

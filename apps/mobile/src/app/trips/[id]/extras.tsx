@@ -1,0 +1,1 @@
+export { TripExtrasScreen as default } from '@/features/extras/trip-extras-screens';

@@ -1,0 +1,1 @@
+export { TripSeatsScreen as default } from '@/features/extras/trip-extras-screens';
