@@ -30,7 +30,8 @@ export function FareTile({ offer, flight, chosen, disabled, onPress }: FareTileP
   const fare = fareOf(offer);
   if (!fare) return null;
   const price = format.money(offer.prices.adult, offer.currency);
-  const bags = fare.checkedBags > 0 ? t('bagsShort', { count: fare.checkedBags }) : t('noBagShort');
+  const unchecked = t(fare.cabinBags > 0 ? 'noBagShort' : 'noCabinBag');
+  const bags = fare.checkedBags > 0 ? t('bagsShort', { count: fare.checkedBags }) : unchecked;
   const gist = [bags, fare.seatIncluded && t('seatShort'), fare.refundFeeMinor === 0 && t('refundShort')];
   const includes = gist.filter(Boolean).join(', ');
   const scarce =

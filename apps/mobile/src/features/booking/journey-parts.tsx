@@ -5,12 +5,12 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import Moon from 'lucide-react-native/icons/moon';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { RouteHeader } from '@/features/itinerary';
 import { useFormat } from '@/i18n';
 import { Card, Column, Icon, Notice, Row, Text, type Glyph } from '@/ui';
 import { flightsOf, type Offer } from './draft';
 import { fareOf } from './fares';
 import { useStrings } from './strings';
+import { TimesRow } from './times-row';
 
 function Note({ icon, children }: { icon: Glyph; children: string }): ReactNode {
   return (
@@ -23,8 +23,14 @@ function Note({ icon, children }: { icon: Glyph; children: string }): ReactNode 
   );
 }
 
+interface JourneyProps {
+  flights: readonly Flight[];
+  lead: string;
+  detail: string;
+}
+
 /** One direction: its route and times, then whatever about it could surprise. */
-export function Journey({ flights, lead }: { flights: readonly Flight[]; lead: string }): ReactNode {
+export function Journey({ flights, lead, detail }: JourneyProps): ReactNode {
   const t = useStrings();
   const format = useFormat();
   const [first] = flights;
@@ -32,14 +38,12 @@ export function Journey({ flights, lead }: { flights: readonly Flight[]; lead: s
   return (
     <Column gap="sm">
       <Row justify="space-between" wrap>
-        <Text variant="label" tone="muted">
-          {lead}
-        </Text>
+        <Text variant="label">{lead}</Text>
         <Text variant="caption" tone="muted">
-          {flights.map(({ flightNumber }) => flightNumber).join(' · ')}
+          {detail}
         </Text>
       </Row>
-      <RouteHeader flights={flights} />
+      <TimesRow flights={flights} />
       {flights.slice(1).map(({ flightId, originAirport, schedDep }, at) => (
         <Note key={flightId} icon={Repeat}>
           {t('connection', {
@@ -76,10 +80,11 @@ export function ChosenJourneys({ offers }: { offers: readonly Offer[] }): ReactN
   const format = useFormat();
   return offers.map((offer) => {
     const flights = flightsOf(offer);
-    const lead = [flights[0] && format.date(flights[0].schedDep), fareOf(offer)?.name].join(' · ');
+    const lead = flights[0] ? format.date(flights[0].schedDep) : '';
+    const detail = [...flights.map(({ flightNumber }) => flightNumber), fareOf(offer)?.name].join(' · ');
     return (
       <Card key={offer.id}>
-        <Journey flights={flights} lead={lead} />
+        <Journey flights={flights} lead={lead} detail={detail} />
       </Card>
     );
   });

@@ -3,7 +3,7 @@ import { priceBasket } from '@airline/domain/pricing';
 import { Redirect, router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useController, useForm, useWatch, type Control } from 'react-hook-form';
-import { useAirline, useOnline, useProfile, useStored, type Profile } from '@/data';
+import { syncNow, useAirline, useOnline, useProfile, useStored, type Profile } from '@/data';
 import { EmailField, PhoneField } from '@/features/account';
 import { NeedsConnection, SignedIn } from '@/features/itinerary';
 import { TotalBar } from '@/features/payment';
@@ -136,6 +136,8 @@ export function PassengersScreen(): ReactNode {
   const offers = useChosenOffers();
   const profile = useProfile();
   const { counts } = useStored(draft.search);
+  // Saved passengers join the sync only once this screen's code has loaded.
+  useEffect(() => void syncNow(), []);
   if (!offers) return <Redirect href="/book" />;
   return (
     <SignedIn title={t('passengers')} message={t('signInToBook')}>

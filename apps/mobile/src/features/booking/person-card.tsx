@@ -1,19 +1,20 @@
 import { passengerTypeOn } from '@airline/domain/ages';
 import { tidyName } from '@airline/domain/contact-details';
 import { canBeTicketed } from '@airline/domain/names';
-import { TITLES } from '@airline/domain/trip';
 import { parseTypedDate } from '@airline/domain/typed-date';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { useAirline } from '@/data';
 import { useFieldRules } from '@/features/account';
-import { Card, Chips, Text } from '@/ui';
+import { Card, Row, Text } from '@/ui';
 import { FormField } from '@/ui/form-field';
 import { KnownPeople, sameName } from './known-people';
 import type { PartyForm } from './party-form';
 import { AgeNote, AssistanceChoice, LapChoice, TicketName, type PersonProps } from './person-notes';
 import { useSaleWindow } from './sale-window';
 import { useStrings } from './strings';
+import { TitleField } from './title-field';
 
 export function PersonCard(props: PersonProps): ReactNode {
   const { form, index, dates } = props;
@@ -23,7 +24,6 @@ export function PersonCard(props: PersonProps): ReactNode {
   const today = useSaleWindow().first;
   const [departure = today] = dates;
   const path = `people.${index}` as const;
-  const title = useController({ control, name: `${path}.title` }).field;
   const [id, searchedAs, typedBirth] = useWatch({
     control,
     name: [`${path}.id`, `${path}.searchedAs`, `${path}.dateOfBirth`],
@@ -60,20 +60,20 @@ export function PersonCard(props: PersonProps): ReactNode {
         {heading}
       </Text>
       <KnownPeople form={form} index={index} departure={departure} />
-      {searchedAs === 'adult' && (
-        <Chips
-          label={t('personTitle')}
-          options={TITLES.map((value) => ({ value, label: t(value) }))}
-          value={title.value}
-          onChange={(chosen) => title.onChange(chosen === title.value ? null : chosen)}
-        />
-      )}
-      <FormField
-        {...name}
-        name={`${path}.firstName`}
-        label={t('firstName')}
-        onSubmitEditing={() => form.setFocus(`${path}.lastName`)}
-      />
+      <Row wrap align="flex-start">
+        <View style={styles.title}>
+          <TitleField {...props} />
+        </View>
+        <View style={styles.name}>
+          {' '}
+          <FormField
+            {...name}
+            name={`${path}.firstName`}
+            label={t('firstName')}
+            onSubmitEditing={() => form.setFocus(`${path}.lastName`)}
+          />
+        </View>
+      </Row>
       <FormField
         {...name}
         name={`${path}.lastName`}
@@ -97,3 +97,8 @@ export function PersonCard(props: PersonProps): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { minWidth: 76 },
+  name: { flexGrow: 1, flexBasis: 150 },
+});

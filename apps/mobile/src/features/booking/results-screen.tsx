@@ -95,7 +95,11 @@ function Results({ legs, leg }: { legs: Leg[]; leg: Leg }): ReactNode {
       .join(', ');
     return (
       <Card role="group" aria-label={name}>
-        <Journey flights={flights} lead={format.date(leg.date)} />
+        <Journey
+          flights={flights}
+          lead={flights.map(({ flightNumber }) => flightNumber).join(' · ')}
+          detail={flights.length === 1 ? (flights[0]?.aircraft ?? '') : ''}
+        />
         <Row gap="xs" align="stretch" wrap>
           {choices.map((offer) => (
             <FareTile

@@ -39,9 +39,7 @@ export function BagSheet({ shop, on, priceMinor, onClose }: ExtraSheetProps): Re
   };
   const footer = (
     <>
-      {differs && (
-        <Button variant="secondary" label={t('sameBags', { flights: selling.length })} onPress={copy} />
-      )}
+      {differs && <Button variant="secondary" label={t('sameBags')} onPress={copy} />}
       <Button label={t('done')} onPress={onClose} />
     </>
   );

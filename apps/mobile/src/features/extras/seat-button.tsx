@@ -54,15 +54,14 @@ export const SeatButton = memo(function SeatButton(props: SeatButtonProps): Reac
   const format = useFormat();
   const styles = useStyles();
   const onSale = look === 'free' || look === 'legroom';
-  const price = priceMinor > 0 ? format.money(priceMinor, currency) : t('included');
   const label = [
     t('seat', { code }),
     t(props.side),
     props.exit && t('exitRow'),
     look !== 'own' && look !== 'companion' && t(`look_${look}`),
-    sitter ?? (onSale && price),
+    props.initials,
+    sitter ?? (onSale && format.money(priceMinor, currency)),
   ];
-  const figure = priceMinor > 0 ? format.number(priceFigure(priceMinor, currency)) : code.slice(-1);
   return (
     <Touchable
       ref={cursor === 'moved' ? takeFocus : undefined}
@@ -82,7 +81,7 @@ export const SeatButton = memo(function SeatButton(props: SeatButtonProps): Reac
             maxFontSizeMultiplier={1.15}
             style={sitter ? styles.initials : styles.figure}
           >
-            {props.initials ?? figure}
+            {props.initials ?? format.number(priceFigure(priceMinor, currency))}
           </Text>
         )}
       </SeatShape>

@@ -31,7 +31,7 @@ export const { useStrings } = defineStrings('extras', {
     bagTerms: 'Each passenger can add up to {{max}} on this flight, at {{price}} a bag.',
     bagsBought_one: '{{count}} bought already',
     bagsBought_other: '{{count}} bought already',
-    sameBags: 'Same bags on all {{flights}} flights',
+    sameBags: 'Same bags on every flight',
     fastTrack: 'Fast track',
     skipQueue: 'Skip the security queue · {{price}}',
     fastTrackTerms:
@@ -53,7 +53,7 @@ export const { useStrings } = defineStrings('extras', {
     middle: 'middle',
     exit: 'Exit',
     exitRow: 'exit row',
-    freeIn: 'Free ({{currency}})',
+    freeIn: 'Available ({{currency}})',
     look_free: 'Available',
     look_legroom: 'Extra legroom',
     look_taken: 'Taken',
@@ -105,7 +105,7 @@ export const { useStrings } = defineStrings('extras', {
     bagTerms: 'Hver passasjer kan legge til inntil {{max}} på denne flyvningen, for {{price}} per kolli.',
     bagsBought_one: '{{count}} allerede kjøpt',
     bagsBought_other: '{{count}} allerede kjøpt',
-    sameBags: 'Samme bagasje på alle {{flights}} flyvningene',
+    sameBags: 'Samme bagasje på alle flyvningene',
     fastTrack: 'Fast track',
     skipQueue: 'Slipp køen i sikkerhetskontrollen · {{price}}',
     fastTrackTerms:

@@ -61,8 +61,8 @@ export function Confirmation({ order, onPaid }: ConfirmationProps): ReactNode {
   });
   useEffect(() => settle(), []);
 
-  const reissued =
-    order.kind === 'extras' && trip?.documents.some(({ kind, valid }) => valid && kind === 'boarding_pass');
+  const pass = trip?.documents.find(({ kind, valid }) => valid && kind === 'boarding_pass');
+  const reissued = order.kind === 'extras' && synced && pass;
   const footer = (
     <>
       {order.tripId && (
@@ -73,7 +73,7 @@ export function Confirmation({ order, onPaid }: ConfirmationProps): ReactNode {
         />
       )}
       {reissued ? (
-        <Button variant="secondary" label={t('viewPasses')} onPress={() => leaveFor('/documents')} />
+        <Button variant="secondary" label={t('viewPass')} onPress={() => leaveFor(`/pass/${reissued.id}`)} />
       ) : (
         <Button variant="plain" label={t('done')} onPress={leaveFor} />
       )}

@@ -91,7 +91,8 @@ export function usePayment(order: Order): Payment {
     busy: isPending,
     error: error && describe(error),
     unansweredAt,
-    priceAccepted: order.previousTotalMinor === null || acceptedId === order.id || order.status !== 'created',
+    priceAccepted:
+      order.previousTotalMinor === null || acceptedId === order.id || order.paymentMethod !== null,
     acceptPrice: () => setAcceptedId(order.id),
   };
 }
