@@ -6,12 +6,12 @@ import { asTypedDate } from '@airline/domain/typed-date';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useAirline, useProfile } from '@/data';
-import { useSavedPassengers, type SavedPassenger } from '@/features/profile';
+import { savePassenger, useSavedPassengers, type SavedPassenger } from '@/features/profile';
 import { Chips } from '@/ui';
-import { NOBODY, type PartyForm, type PersonForm } from './party-form';
+import { NOBODY, type PartyForm, type Passenger, type PersonForm } from './party-form';
 import { useStrings } from './strings';
 
-export type Identity = Pick<PersonForm, keyof typeof NOBODY>;
+type Identity = Pick<PersonForm, keyof typeof NOBODY>;
 type Named = Pick<Identity, 'firstName' | 'lastName'>;
 
 export function sameName(one: Named, other: Named): boolean {
@@ -32,6 +32,17 @@ export function fillIn(form: UseFormReturn<PartyForm>, index: number, identity: 
   for (const field of ['title', 'firstName', 'lastName', 'dateOfBirth'] as const) {
     form.setValue(`people.${index}.${field}`, identity[field]);
     form.clearErrors(`people.${index}.${field}`);
+  }
+}
+
+export async function saveNewcomers(
+  party: readonly Passenger[],
+  saved: readonly SavedPassenger[],
+): Promise<void> {
+  for (const { title, firstName, lastName, dateOfBirth } of party) {
+    const person = { title, firstName, lastName, dateOfBirth };
+    if (!saved.some((known) => known.dateOfBirth === dateOfBirth && sameName(known, person)))
+      await savePassenger(person);
   }
 }
 

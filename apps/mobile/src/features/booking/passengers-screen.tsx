@@ -7,10 +7,10 @@ import { syncNow, useAirline, useOnline, useProfile, useStored, type Profile } f
 import { EmailField, PhoneField } from '@/features/account';
 import { NeedsConnection, SignedIn } from '@/features/itinerary';
 import { TotalBar } from '@/features/payment';
-import { savePassenger, useSavedPassengers } from '@/features/profile';
+import { useSavedPassengers } from '@/features/profile';
 import { Button, Card, Checkbox, Notice, Screen, SkeletonCards, Text, toast } from '@/ui';
 import { draft, flightDatesOf, useChosenOffers, type Offer } from './draft';
-import { fillIn, sameName, selfAmong } from './known-people';
+import { fillIn, sameName, saveNewcomers, selfAmong } from './known-people';
 import { passengersOf, peopleFor, type PartyForm } from './party-form';
 import { PersonCard } from './person-card';
 import { Steps } from './steps';
@@ -90,14 +90,7 @@ function PassengersForm({ offers, profile }: { offers: Offer[]; profile: Profile
     if (wrong) return setProblem(t(wrong.code, { adults: policy.maxAdults, children: policy.maxChildren }));
     void draft.party.set({ ...values, checked: true });
     router.push('/book/extras');
-    if (!values.remember) return;
-    const fresh = party.filter(
-      (person) => !saved.some((known) => sameName(known, person) && known.dateOfBirth === person.dateOfBirth),
-    );
-    const saving = fresh.map(({ title, firstName, lastName, dateOfBirth }) =>
-      savePassenger({ title, firstName, lastName, dateOfBirth }),
-    );
-    Promise.all(saving).catch(() => toast(t('notRemembered'), 'warn'));
+    if (values.remember) saveNewcomers(party, saved).catch(() => toast(t('notRemembered'), 'warn'));
   }
 
   const footer = (

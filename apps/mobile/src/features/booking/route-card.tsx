@@ -1,9 +1,11 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import PlaneLanding from 'lucide-react-native/icons/plane-landing';
+import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAirline } from '@/data';
 import { useFormat } from '@/i18n';
-import { Card, FieldError, IconButton, Perforation, Row, space, Text, Touchable } from '@/ui';
+import { Card, FieldError, Icon, IconButton, Perforation, Row, space, Text, Touchable } from '@/ui';
 import { changeSearch, type Search } from './draft';
 import { useStrings } from './strings';
 
@@ -32,9 +34,13 @@ function Choice({ label, value, detail, placeholder, end, onPress }: ChoiceProps
         {label}
       </Text>
       {large && (
-        <Text variant="display" tone={value ? 'text' : 'muted'}>
-          {value ?? '···'}
-        </Text>
+        <View style={styles.code}>
+          {value ? (
+            <Text variant="display">{value}</Text>
+          ) : (
+            <Icon icon={end ? PlaneLanding : PlaneTakeoff} size={32} tone="muted" />
+          )}
+        </View>
       )}
       <Text
         variant={large && value ? 'body' : 'strong'}
@@ -117,6 +123,7 @@ const styles = StyleSheet.create({
     borderRadius: 20,
   },
   end: { alignItems: 'flex-end' },
+  code: { minHeight: 46, justifyContent: 'center' },
   right: { textAlign: 'right' },
   error: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

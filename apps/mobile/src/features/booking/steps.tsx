@@ -11,15 +11,11 @@ export function Steps({ current }: { current: (typeof STEPS)[number] }): ReactNo
   const reached = STEPS.indexOf(current);
   const spoken = t('step', { step: reached + 1, steps: STEPS.length, name: t(current) });
   return (
-    <Row gap="xs" align="flex-start" accessible role="img" aria-label={spoken}>
+    <Row gap="sm" align="flex-start" accessible role="img" aria-label={spoken}>
       {STEPS.map((step, at) => (
-        <Column key={step} gap="xs" grow>
+        <Column key={step} gap="xs" style={styles.step}>
           <View style={[styles.bar, at <= reached && styles.reached]} />
-          <Text
-            tone={at === reached ? 'text' : 'muted'}
-            maxFontSizeMultiplier={1.1}
-            style={[styles.name, at === reached && styles.current]}
-          >
+          <Text tone={at === reached ? 'text' : 'muted'} maxFontSizeMultiplier={1.1} style={styles.name}>
             {t(step)}
           </Text>
         </Column>
@@ -29,8 +25,8 @@ export function Steps({ current }: { current: (typeof STEPS)[number] }): ReactNo
 }
 
 const useStyles = makeStyles((colors) => ({
+  step: { flexGrow: 1, flexShrink: 1 },
   bar: { height: 3, borderRadius: 2, backgroundColor: colors.line },
   reached: { backgroundColor: colors.action },
-  name: { fontSize: 12, lineHeight: 16 },
-  current: { fontWeight: '600' },
+  name: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 }));

@@ -1,7 +1,8 @@
 import type { SeatRow } from '@airline/domain/seat-map';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, Row, space, TARGET, Text } from '@/ui';
+import { SeatButton, type SeatButtonProps, type SeatView } from './seat-button';
 import { useStrings } from './strings';
 
 const AISLE = 24;
@@ -59,7 +60,16 @@ export function SeatLetters({ row }: { row: SeatRow }): ReactNode {
   );
 }
 
-export function CabinRow({ row, drawSeat }: Omit<RowProps, 'aisle'>): ReactNode {
+export interface SeatsProps extends Pick<SeatButtonProps, 'currency' | 'onPress' | 'onKey'> {
+  row: SeatRow;
+  seats: Record<string, SeatView & Pick<SeatButtonProps, 'cursor'>>;
+}
+
+function RowOfSeats({ row, seats, ...shared }: SeatsProps): ReactNode {
+  const drawSeat: RowProps['drawSeat'] = ({ code }, side) =>
+    seats[code] && (
+      <SeatButton key={code} code={code} side={side} exit={row.exit} {...shared} {...seats[code]} />
+    );
   const t = useStrings();
   const styles = useStyles();
   const exit = (
@@ -82,6 +92,11 @@ export function CabinRow({ row, drawSeat }: Omit<RowProps, 'aisle'>): ReactNode 
     </View>
   );
 }
+
+const looksOf = ({ row, seats }: SeatsProps): string => JSON.stringify([row.exit, row.overWing, seats]);
+
+/** Every tap works out all seats afresh, so rows are compared by what they show. */
+export const CabinRow = memo(RowOfSeats, (before, after) => looksOf(before) === looksOf(after));
 
 const useStyles = makeStyles((colors) => ({
   aisle: { width: AISLE, fontSize: 12, fontWeight: '600' },

@@ -6,7 +6,6 @@ import {
   useEffect,
   useRef,
   useState,
-  type ComponentProps,
   type ComponentRef,
   type ReactNode,
 } from 'react';
@@ -14,12 +13,10 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { makeStyles, space, TARGET, Text, useReducedMotion, useTheme } from '@/ui';
 import type { KeyPress } from '@/ui/touchable';
-import { CabinRow, SeatLetters, WALL, widthOf } from './cabin-row';
-import { SeatButton } from './seat-button';
+import { CabinRow, SeatLetters, WALL, widthOf, type SeatsProps } from './cabin-row';
+import type { SeatView } from './seat-button';
 import { useStrings } from './strings';
 import { useSteady } from './use-steady';
-
-export type SeatView = Pick<ComponentProps<typeof SeatButton>, 'look' | 'priceMinor' | 'sitter' | 'initials'>;
 
 const FIRST_ROWS = 12;
 const NOSE = 84;
@@ -80,17 +77,20 @@ export function Cabin({ map, currency, viewOf, onPress, spotlight }: CabinProps)
     undefined,
   );
   const width = (widest ? widthOf(widest) : 0) + 2 * WALL;
-  const [cursor, setCursor] = useState({ code: spotlight.code ?? [...places.keys()][0], moved: false });
+  const [cursor, setCursor] = useState<{ code?: string; state: 'resting' | 'moved' }>({
+    code: spotlight.code ?? [...places.keys()][0],
+    state: 'resting',
+  });
 
   const press = useSteady((code: string) => {
-    setCursor({ code, moved: false });
+    setCursor({ code, state: 'resting' });
     onPress(code);
   });
   const onKey = useSteady((code: string, key: KeyPress) => {
     const [from, step] = [places.get(code), STEPS[key.key]];
     if (!from || !step) return;
     key.preventDefault();
-    setCursor({ code: neighbour([...places.values()], from, step).seat.code, moved: true });
+    setCursor({ code: neighbour([...places.values()], from, step).seat.code, state: 'moved' });
   });
 
   const along = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -105,31 +105,16 @@ export function Cabin({ map, currency, viewOf, onPress, spotlight }: CabinProps)
     across.current?.scrollTo({ x: Math.max(0, x), animated: !still });
   }, [spotlight, share, x, length, screen.height, still]);
 
-  const drawRow = (row: SeatRow): ReactNode => (
-    <CabinRow
-      key={row.number}
-      row={row}
-      drawSeat={({ code }, side) => {
-        const place = places.get(code);
-        const at = cursor.code === code ? (cursor.moved ? 'moved' : 'resting') : undefined;
-        return (
-          place && (
-            <SeatButton
-              key={code}
-              code={code}
-              side={side}
-              exit={row.exit}
-              currency={currency}
-              cursor={at}
-              onPress={press}
-              onKey={onKey}
-              {...viewOf(place)}
-            />
-          )
-        );
-      }}
-    />
-  );
+  const drawRow = (row: SeatRow): ReactNode => {
+    const seats: SeatsProps['seats'] = {};
+    for (const place of row.blocks.flat().flatMap((seat) => places.get(seat?.code ?? '') ?? [])) {
+      const { code } = place.seat;
+      seats[code] = { ...viewOf(place), cursor: cursor.code === code ? cursor.state : undefined };
+    }
+    return (
+      <CabinRow key={row.number} row={row} seats={seats} currency={currency} onPress={press} onKey={onKey} />
+    );
+  };
 
   return (
     <ScrollView ref={across} horizontal contentContainerStyle={styles.pan}>

@@ -8,7 +8,7 @@ import type { KeyPress } from '@/ui/touchable';
 import { useStrings } from './strings';
 
 /** `barred` is a free seat that the passenger being seated may not have. */
-export type SeatLook = 'free' | 'legroom' | 'taken' | 'blocked' | 'barred' | 'companion' | 'own';
+type SeatLook = 'free' | 'legroom' | 'taken' | 'blocked' | 'barred' | 'companion' | 'own';
 
 export function SeatShape({
   look,
@@ -27,16 +27,19 @@ export function SeatShape({
   );
 }
 
-interface SeatButtonProps {
-  code: string;
+export interface SeatView {
   look: SeatLook;
+  priceMinor: number;
+  /** Who of the party sits here. */
+  sitter?: string;
+  initials?: string;
+}
+
+export interface SeatButtonProps extends SeatView {
+  code: string;
   side: 'window' | 'aisle' | 'middle';
   exit: boolean;
-  priceMinor: number;
   currency: string;
-  /** Who of the party sits here. */
-  sitter: string | undefined;
-  initials: string | undefined;
   /** The cabin is one stop for the Tab key. `moved` says that an arrow key brought the focus here. */
   cursor: 'resting' | 'moved' | undefined;
   onPress: (code: string) => void;

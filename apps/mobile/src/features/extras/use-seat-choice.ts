@@ -8,7 +8,7 @@ import { fullName } from '@airline/domain/trip';
 import { useState } from 'react';
 import { useAirline } from '@/data';
 import { announce } from '@/ui';
-import type { SeatView } from './cabin';
+import type { SeatView } from './seat-button';
 import { personIn, seatsIn, type Shop } from './shop';
 import { useStrings } from './strings';
 
@@ -112,7 +112,7 @@ export function useSeatChoice(shop: Shop, flightId: string, seating: Seating, fi
     const refused = refusalOf(place);
     const free = extraLegroom ? 'legroom' : 'free';
     const look = refused === 'taken' || refused === 'blocked' ? refused : refused ? 'barred' : free;
-    return { look, priceMinor, sitter: undefined, initials: undefined };
+    return { look, priceMinor };
   }
 
   const everyoneSeated = sitters.every(({ passengerId }) => seats[passengerId]);
