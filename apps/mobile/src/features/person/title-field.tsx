@@ -1,20 +1,21 @@
-import { TITLES } from '@airline/domain/trip';
+import { TITLES, type Title } from '@airline/domain/trip';
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { PickerField, RadioList, Sheet } from '@/ui';
-import type { PersonProps } from './person-notes';
+import type { PersonFieldProps } from './fields';
 import { useStrings } from './strings';
 
-export function TitleField({ form: { control }, index }: PersonProps): ReactNode {
+export function TitleField<Values extends FieldValues>({ control, name }: PersonFieldProps<Values>): ReactNode {
   const t = useStrings();
-  const { value, onChange } = useController({ control, name: `people.${index}.title` }).field;
+  const { value, onChange } = useController({ control, name }).field;
+  const chosen: Title | null = value;
   const [open, setOpen] = useState(false);
   const options = [null, ...TITLES].map((title) => ({ value: title, label: t(title ?? 'noTitle') }));
   return (
     <>
       <PickerField
         label={t('personTitle')}
-        value={value && t(value)}
+        value={chosen && t(chosen)}
         placeholder={t('noTitle')}
         onPress={() => setOpen(true)}
       />
@@ -22,7 +23,7 @@ export function TitleField({ form: { control }, index }: PersonProps): ReactNode
         <RadioList
           label={t('personTitle')}
           options={options}
-          value={value}
+          value={chosen}
           onChange={(title) => {
             onChange(title);
             setOpen(false);

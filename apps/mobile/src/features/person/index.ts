@@ -1,0 +1,2 @@
+export { BirthDateField, TicketNameField } from './fields';
+export { TitleField } from './title-field';
