@@ -28,7 +28,9 @@ export function PersonCard(props: PersonProps): ReactNode {
   function listedTwice(date: string): string | null {
     const person = form.getValues(path);
     const earlier = form.getValues('people').slice(0, index);
-    const twice = earlier.some((other) => sameName(other, person) && parseTypedDate(other.dateOfBirth).date === date);
+    const twice = earlier.some(
+      (other) => sameName(other, person) && parseTypedDate(other.dateOfBirth).date === date,
+    );
     return twice ? t('listedTwice') : null;
   }
 
@@ -44,12 +46,18 @@ export function PersonCard(props: PersonProps): ReactNode {
         </View>
         <View style={styles.name}>
           {' '}
-          <TicketNameField control={control} name={`${path}.firstName`} part="firstName"
+          <TicketNameField
+            control={control}
+            name={`${path}.firstName`}
+            part="firstName"
             onSubmitEditing={() => form.setFocus(`${path}.lastName`)}
           />
         </View>
       </Row>
-      <TicketNameField control={control} name={`${path}.lastName`} part="lastName"
+      <TicketNameField
+        control={control}
+        name={`${path}.lastName`}
+        part="lastName"
         onSubmitEditing={() => form.setFocus(`${path}.dateOfBirth`)}
       />
       <BirthDateField control={control} name={`${path}.dateOfBirth`} objection={listedTwice} />

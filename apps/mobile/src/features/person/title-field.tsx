@@ -5,7 +5,10 @@ import { PickerField, RadioList, Sheet } from '@/ui';
 import type { PersonFieldProps } from './fields';
 import { useStrings } from './strings';
 
-export function TitleField<Values extends FieldValues>({ control, name }: PersonFieldProps<Values>): ReactNode {
+export function TitleField<Values extends FieldValues>({
+  control,
+  name,
+}: PersonFieldProps<Values>): ReactNode {
   const t = useStrings();
   const { value, onChange } = useController({ control, name }).field;
   const chosen: Title | null = value;
