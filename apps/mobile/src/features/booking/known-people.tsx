@@ -2,7 +2,7 @@ import { passengerTypeOn } from '@airline/domain/ages';
 import { ticketSpelling } from '@airline/domain/names';
 import type { CalendarDate } from '@airline/domain/time';
 import { fullName } from '@airline/domain/trip';
-import { asTypedDate } from '@airline/domain/typed-date';
+import { asTypedDate, parseTypedDate } from '@airline/domain/typed-date';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useAirline, useProfile } from '@/data';
@@ -65,7 +65,7 @@ export function KnownPeople({ form, index, departure }: KnownPeopleProps): React
   const isIn = (typed: Identity, known: Identity): boolean =>
     typed.firstName === known.firstName &&
     typed.lastName === known.lastName &&
-    (!known.dateOfBirth || known.dateOfBirth === typed.dateOfBirth);
+    (!known.dateOfBirth || parseTypedDate(known.dateOfBirth).date === parseTypedDate(typed.dateOfBirth).date);
   const suited = saved
     .filter(({ dateOfBirth }) => passengerTypeOn(dateOfBirth, departure, ages) === person.searchedAs)
     .map(identityOf);

@@ -22,7 +22,7 @@ export function TimesRow({ flights }: { flights: readonly Flight[] }): ReactNode
           {first.origin}
         </Text>
       </Column>
-      <Column gap="xxs" grow>
+      <Column gap="xs" grow>
         <Text variant="caption" tone="muted" center tabular>
           {format.duration(minutesBetween(first.schedDep, last.schedArr))}
         </Text>
