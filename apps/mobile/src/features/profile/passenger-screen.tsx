@@ -1,16 +1,14 @@
-import { tidyName } from '@airline/domain/contact-details';
-import { canBeTicketed } from '@airline/domain/names';
 import { MAX_SAVED_PASSENGERS } from '@airline/domain/saved-passengers';
-import { fullName, TITLES } from '@airline/domain/trip';
+import { fullName } from '@airline/domain/trip';
 import { asTypedDate, parseTypedDate } from '@airline/domain/typed-date';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useErrorMessage } from '@/data';
-import { SubmitButton, useFieldRules, useSubmission } from '@/features/account';
-import { Button, Chips, confirm, goBack, toast } from '@/ui';
-import { FormField } from '@/ui/form-field';
+import { SubmitButton, useSubmission } from '@/features/account';
+import { BirthDateField, TicketNameField, TitleField } from '@/features/person';
+import { Button, confirm, goBack, toast } from '@/ui';
 import { FormScreen } from './form-screen';
 import { removePassenger, savePassenger, useSavedPassengers, type SavedPassenger } from './saved-passengers';
 import { useStrings } from './strings';
@@ -47,7 +45,6 @@ function PassengerForm({ saved, name }: PassengerFormProps): ReactNode {
     },
   });
   const { control } = form;
-  const title = useController({ control, name: 'title' }).field;
   const markSaved = useDraftGuard(useFormState({ control }).isDirty);
   function leave(): void {
     markSaved();
@@ -61,7 +58,6 @@ function PassengerForm({ saved, name }: PassengerFormProps): ReactNode {
         saved?.id,
       ).then(leave),
     {
-      born_in_future: t('born_in_future'),
       born_too_long_ago: t('born_too_long_ago'),
       too_many_saved: t('too_many_saved', { most: MAX_SAVED_PASSENGERS }),
       already_saved: t('already_saved'),
@@ -79,45 +75,23 @@ function PassengerForm({ saved, name }: PassengerFormProps): ReactNode {
     },
     onError: (error) => toast(messageOf(error), 'bad'),
   });
-  const ticketable = (typed: string): string | true =>
-    canBeTicketed(tidyName(typed)) || t('name_not_ticketable');
-  const nameField = {
-    control,
-    rules: { validate: { name: useFieldRules().name.validate, ticketable } },
-    autoCapitalize: 'words',
-    autoCorrect: false,
-    autoComplete: 'off',
-  } as const;
 
   return (
     <>
-      <Chips
-        label={t('title')}
-        options={TITLES.map((value) => ({ value, label: t(value) }))}
-        value={title.value}
-        onChange={(chosen) => title.onChange(chosen === title.value ? null : chosen)}
-      />
-      <FormField
-        {...nameField}
+      <TitleField control={control} name="title" />
+      <TicketNameField
+        control={control}
         name="firstName"
-        label={t('firstName')}
+        part="firstName"
         {...submission.onReturn('lastName')}
       />
-      <FormField
-        {...nameField}
+      <TicketNameField
+        control={control}
         name="lastName"
-        label={t('lastName')}
+        part="lastName"
         {...submission.onReturn('dateOfBirth')}
       />
-      <FormField
-        control={control}
-        name="dateOfBirth"
-        label={t('dateOfBirth')}
-        placeholder={t('dateFormat')}
-        inputMode="numeric"
-        rules={{ validate: (typed) => parseTypedDate(typed).date !== null || t('dateUnreadable') }}
-        {...submission.onReturn()}
-      />
+      <BirthDateField control={control} name="dateOfBirth" {...submission.onReturn()} />
       <SubmitButton label={t('save')} submission={submission} />
       {saved && (
         <Button
