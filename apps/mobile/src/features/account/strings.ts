@@ -3,7 +3,7 @@ import { defineStrings } from '@/i18n';
 export const { useStrings, translate } = defineStrings('account', {
   en: {
     welcome: 'Welcome',
-    slogan: 'Your whole journey, in one hand.',
+    slogan: 'Your whole journey,\nin one hand.',
     promise: 'Book, check in and board. Your pass works even with no signal.',
     continueAsGuest: 'Continue as guest',
     expiredTitle: 'Your sign-in has expired',
@@ -67,7 +67,7 @@ export const { useStrings, translate } = defineStrings('account', {
   },
   nb: {
     welcome: 'Velkommen',
-    slogan: 'Hele reisen, i én hånd.',
+    slogan: 'Hele reisen,\ni én hånd.',
     promise: 'Bestill, sjekk inn og gå om bord. Boardingkortet virker også uten dekning.',
     continueAsGuest: 'Fortsett som gjest',
     expiredTitle: 'Innloggingen er utløpt',

@@ -39,7 +39,7 @@ export function WelcomeScreen(): ReactNode {
             <Notice tone="warn" title={t('expiredTitle')} message={t('expiredMessage')} />
           ) : (
             <Column gap="sm">
-              <Text variant="display" heading={2} style={styles.slogan}>
+              <Text variant="title" heading={2}>
                 {t('slogan')}
               </Text>
               <Text tone="muted">{t('promise')}</Text>
@@ -73,5 +73,4 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   sky: { flexGrow: 1, minHeight: 190 },
   words: { ...column, maxWidth: 480, paddingHorizontal: space.xl },
-  slogan: { fontSize: 32, lineHeight: 37 },
 });

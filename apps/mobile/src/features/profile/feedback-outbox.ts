@@ -22,6 +22,8 @@ async function sendWaiting(): Promise<void> {
 }
 
 onSynced(sendWaiting);
+// In a browser this module can arrive after the first sync.
+void sendWaiting();
 
 /** Gives the message's id. It is sent now or after a later sync, and until then it is in the outbox. */
 export async function postFeedback({ category, text }: Feedback): Promise<string> {

@@ -4,6 +4,7 @@ import { chooseLanguage, useLanguageChoice } from '@/data';
 import { Lead } from '@/features/account';
 import { deviceLanguage } from '@/i18n';
 import { RadioList, Screen } from '@/ui';
+import './account-language';
 import { useStrings } from './strings';
 
 /** Each in itself, so that it can be found from any other. */

@@ -1,14 +1,13 @@
-import { useNavigation, usePreventRemove } from 'expo-router';
-import { useRef } from 'react';
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
 import { confirm } from '@/ui';
 import { useStrings } from './strings';
 
 /** Asks before a form with changes is left. Gives the function to call once they are saved. */
 export function useDraftGuard(changed: boolean): () => void {
   const t = useStrings();
-  const navigation = useNavigation();
-  const saved = useRef(false);
-  usePreventRemove(changed, async ({ data }) => {
+  const [released, setReleased] = useState(false);
+  const disablePrevention = usePreventRemove(changed && !released, async ({ repeat }) => {
     const question = {
       title: t('discardTitle'),
       message: t('discardMessage'),
@@ -16,9 +15,12 @@ export function useDraftGuard(changed: boolean): () => void {
       cancelLabel: t('keepEditing'),
       danger: true,
     };
-    if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (!(await confirm(question))) return;
+    setReleased(true);
+    repeat();
   });
   return () => {
-    saved.current = true;
+    setReleased(true);
+    disablePrevention();
   };
 }
