@@ -27,7 +27,7 @@ export default {
       comment: 'The rules import nothing else of ours, no I/O and no zod.',
       severity: 'error',
       from: { path: '^packages/domain/', pathNot: tests },
-      to: { pathNot: '^packages/domain/|node_modules/(bcbp|card-validator)/' },
+      to: { pathNot: '^packages/domain/|node_modules/(bcbp|card-validator|uqr)/' },
     },
     {
       name: 'features-through-their-entry',

@@ -24,9 +24,4 @@ program
   .description('sign access tokens with a new key from now on; nobody is signed out')
   .action(async () => (await import('./rotate-keys.ts')).rotateKeys(process.env));
 
-program
-  .command('rotate-keys')
-  .description('sign access tokens with a new key from now on; nobody is signed out')
-  .action(async () => (await import('./rotate-keys.ts')).rotateKeys(process.env));
-
 await program.parseAsync().catch(exitOnStartupError);

@@ -9,7 +9,7 @@ import type { Environment } from '@airline/config/read-settings';
 import { StartupError } from '@airline/config/startup-error';
 import { runsFromSource } from './installation.ts';
 
-/** Made once for a data folder, so that the console's address still works after a restart. */
+/** Made once for a data folder, so that the key still works after a restart. */
 export function keptSandboxKey(dataDir: string): string {
   const file = join(dataDir, 'sandbox-key');
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });

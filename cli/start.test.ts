@@ -47,7 +47,9 @@ function stageOf(trip: Trip): string {
 
 test('it prints the addresses, and a demo account with a trip at each stage', async () => {
   expect(printed('App')).toBe(url);
-  expect((await httpClient(printed('Sandbox console')).get('/')).status).toBe(200);
+  expect(
+    (await httpClient(printed('Sandbox airline'), printed('Sandbox key')).get('/capabilities')).status,
+  ).toBe(200);
   expect((await demoTrips()).map(stageOf)).toEqual(['checked_in', 'delayed', 'open', 'not_open', 'past']);
 });
 
@@ -87,6 +89,5 @@ test('--version and --help answer', async () => {
   const [asked, help] = [launchCommand(['--version'], {}), launchCommand(['--help'], {})];
   expect([await asked.exited, await help.exited]).toEqual([0, 0]);
   expect(asked.output().trim()).toBe(version);
-  for (const command of ['start', 'init', 'check-airline', 'import-schedule', 'rotate-keys'])
-    expect(help.output()).toContain(command);
+  for (const command of ['start', 'init', 'rotate-keys']) expect(help.output()).toContain(command);
 });

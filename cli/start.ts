@@ -39,7 +39,7 @@ async function startWithSandbox(given: Environment, settings: Settings): Promise
   console.log('Starting the sandbox airline and the server…');
   const sandbox = spawnSandbox(env);
   const lines: Running['lines'] = [
-    ['Sandbox console', `${url}/#key=${encodeURIComponent(key)}`],
+    ['Sandbox airline', url],
     ['Sandbox key', key],
   ];
   let server: Server;

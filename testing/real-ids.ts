@@ -1,6 +1,6 @@
 import { addDays } from '@airline/domain/time';
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import type { Lookup, Operation } from './api-operations.ts';
 import { mailTo } from './outbox.ts';
 import type { Stack } from './stack.ts';
@@ -40,7 +40,10 @@ export async function accountWithEverything(stack: Stack) {
   const watch = await traveller.ok('POST', '/v1/flight-watches', { flightNumber, date });
   await changeFlight(stack.sandbox, segment, { delayMinutes: 60 });
   const alerts = async () => (await traveller.ok('GET', '/v1/notifications')).notifications;
-  await expect.poll(alerts, { timeout: 20_000 }).toContainEqual(expect.objectContaining({ type: 'delay' }));
+  await vi.waitFor(
+    async () => expect(await alerts()).toContainEqual(expect.objectContaining({ type: 'delay' })),
+    { timeout: 20_000 },
+  );
   const trip = await traveller.ok('GET', `/v1/trips/${added.id}`);
   const pass = trip.documents.find(
     ({ kind, valid }: { kind: string; valid: boolean }) => kind === 'boarding_pass' && valid,

@@ -1,2 +1,3 @@
+import '@/features/profile';
 export { CrashScreen as ErrorBoundary } from '@/features/frame/crash-screen';
 export { RootLayout as default } from '@/features/frame/root-layout';

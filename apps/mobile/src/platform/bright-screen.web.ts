@@ -1,6 +1,6 @@
 import type { BrightScreen } from './bright-screen';
 
-let lock: Promise<WakeLockSentinel | void> | undefined;
+let lock: Promise<WakeLockSentinel | undefined> | undefined;
 
 /** A page cannot set the brightness. It can keep the screen awake over HTTPS, unless the battery is low. */
 export const brightScreen: BrightScreen = {

@@ -19,9 +19,9 @@ function stampOf({ version }: EarlyPage): string {
 }
 
 /** Storage can be full or forbidden. The pass then waits for the app, as any other screen does. */
-function withStorage<Result>(use: (storage: Storage) => Result): Result | undefined {
+function withStorage<Result>(act: (storage: Storage) => Result): Result | undefined {
   try {
-    return use(localStorage);
+    return act(localStorage);
   } catch {
     return undefined;
   }

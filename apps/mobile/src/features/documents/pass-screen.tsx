@@ -21,7 +21,7 @@ export function PassScreen(): ReactNode {
   const t = useStrings();
   const { documentId } = useLocalSearchParams<{ documentId: string }>();
   const found = findPass(useTrips() ?? [], documentId);
-  useLayoutEffect(earlyPaint.dismiss, []);
+  useLayoutEffect(() => earlyPaint.dismiss(), []);
   return (
     <SignedIn title={t('boardingPass')} allowExpired>
       {found ? <OpenPass {...found} /> : <MissingDocument title={t('boardingPass')} what={t('passGone')} />}

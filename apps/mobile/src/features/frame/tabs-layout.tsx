@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import Luggage from 'lucide-react-native/icons/luggage';
-import Radar from 'lucide-react-native/icons/radar';
 import Search from 'lucide-react-native/icons/search';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -13,7 +12,6 @@ import { useStrings } from './strings';
 const TABS = [
   { name: 'trips', icon: Luggage },
   { name: 'book', icon: Search },
-  { name: 'status', icon: Radar },
   { name: 'documents', icon: Ticket },
   { name: 'profile', icon: UserRound },
 ] as const;
@@ -24,7 +22,11 @@ export function TabsLayout(): ReactNode {
       backBehavior="history"
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
-    />
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
   );
 }
 

@@ -10,7 +10,7 @@ import { readPreferences } from './preferences.ts';
 import { PUSH_QUEUES } from './queues.ts';
 import { alertRoutes } from './routes.ts';
 import { pushSender } from './send-pushes.ts';
-import { deviceTokens, notifications } from './tables.ts';
+import { deviceTokens } from './tables.ts';
 
 export { notify } from './audiences.ts';
 

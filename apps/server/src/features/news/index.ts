@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createAvinorFeed } from '../../adapters/flight-status/avinor-feed.ts';
 import type { Feature } from '../../infra/context.ts';
 import { refreshBooking } from '../bookings/index.ts';
-import { pollAirports, withAirportNews } from './airport-news.ts';
+import { pollAirports } from './airport-news.ts';
 import { BOOKING_NEWS, pollBookings } from './booking-news.ts';
 import { pollFlights } from './poll-flights.ts';
 import { eventRoutes } from './routes.ts';
