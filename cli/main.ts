@@ -4,7 +4,7 @@ import { Command } from 'commander';
 
 // Each command loads its own code, so that --help answers at once.
 const program = new Command('airline-assistant')
-  .description('Airline Travel Assistant. Settings come from the environment: see docs/configuration.md.')
+  .description('Airline Travel Assistant. Settings come from the environment: see README.md.')
   .version(version);
 
 program
