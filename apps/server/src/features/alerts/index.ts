@@ -10,7 +10,7 @@ import { readPreferences } from './preferences.ts';
 import { PUSH_QUEUES } from './queues.ts';
 import { alertRoutes } from './routes.ts';
 import { pushSender } from './send-pushes.ts';
-import { deviceTokens } from './tables.ts';
+import { deviceTokens, notifications } from './tables.ts';
 
 export { notify } from './audiences.ts';
 
@@ -40,6 +40,7 @@ export const alertsFeature: Feature = (app, ctx) => {
     }
   });
   ctx.hooks.tripChanged.on(({ bookingId, change }) => change !== 'removed' && considerAgain(ctx, bookingId));
+  ctx.hooks.deletingAccount.on(({ id }) => ctx.db.delete(notifications).where(eq(notifications.userId, id)));
   ctx.hooks.exportingAccount.on(async ({ id }) => ({
     notifications: await readInbox(ctx, { id, language: 'en' }, { limit: Number.MAX_SAFE_INTEGER }),
     notificationSettings: await readPreferences(ctx, id),

@@ -14,5 +14,9 @@ export async function forgetUnchargedOrders({ db, clock }: Context): Promise<voi
 /** What stays is amounts, flights and the airline's references. The account's id goes by its foreign key. */
 export async function detachOrders({ db }: Context, userId: string): Promise<void> {
   const nameless = sql`(select jsonb_agg(line || '{"passengerName": null}') from jsonb_array_elements(${orders.lines}) line)`;
-  await db.update(orders).set({ lines: nameless, requestHash: '' }).where(eq(orders.userId, userId));
+  // Left to the foreign keys, a row changed in this transaction would be checked against a trip that is already gone.
+  await db
+    .update(orders)
+    .set({ lines: nameless, requestHash: '', tripId: null })
+    .where(eq(orders.userId, userId));
 }
