@@ -40,16 +40,14 @@ export function saveBooking(ctx: Context, booking: Booking): Promise<void> {
       .values({ bookingId, ...stored })
       .onConflictDoUpdate({ target: bookingRecords.bookingId, set: { booking: sql`excluded.booking` } });
     if (previous) await ctx.db.delete(segments).where(eq(segments.bookingId, bookingId));
-    await ctx.db
-      .insert(segments)
-      .values(
-        booking.segments.map(({ id, flight, ended }) => ({
-          id,
-          bookingId,
-          flightId: flightIdOf(flight),
-          held: !ended,
-        })),
-      );
+    await ctx.db.insert(segments).values(
+      booking.segments.map(({ id, flight, ended }) => ({
+        id,
+        bookingId,
+        flightId: flightIdOf(flight),
+        held: !ended,
+      })),
+    );
 
     const flights = await flightsOf(ctx, previous ? [previous, stored] : [stored]);
     const after = renderItinerary(ctx, stored, flights);
