@@ -96,12 +96,10 @@ test("a verified e-mail that is the booking's contact shows them, and changes th
   const traveller = await stack.signUp();
   await stack.addTrip(traveller, { contact: { email: traveller.email.toUpperCase(), phone: null } });
   const etag = (await traveller.get('/v1/trips')).headers.get('etag')!;
-  await stack
-    .ctx()
-    .query({
-      text: 'update users set email_verified_at = now() where email = $1',
-      values: [traveller.email],
-    });
+  await stack.ctx().query({
+    text: 'update users set email_verified_at = now() where email = $1',
+    values: [traveller.email],
+  });
   const { body } = await traveller.get('/v1/trips', { 'if-none-match': etag });
   expect(body.trips[0]).toMatchObject({ verified: true, passengers: [{ dateOfBirth: '1985-04-12' }] });
 });
