@@ -54,3 +54,16 @@ test('check 8: with the server stopped and the browser restarted, the barcode st
   await offline.close();
   rmSync(profile, { recursive: true });
 });
+
+test('check 11: a trip that arrived 25 hours ago is in the Archive, and not under Trips', async ({
+  page,
+  product,
+  traveller,
+}) => {
+  await product.addTrip(traveller, { flights: [{ inHours: -26 }] });
+  await page.goto('/trips');
+  await expect(page.getByText('No trips yet', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Archive' }).click();
+  await expect(page.getByText(/Bergen/).first()).toBeVisible();
+  await page.screenshot({ path: test.info().outputPath('archive.png') });
+});
